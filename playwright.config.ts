@@ -1,0 +1,15 @@
+import { defineConfig } from '@playwright/test';
+import { availableParallelism } from 'node:os';
+
+export default defineConfig({
+  fullyParallel: true,
+  forbidOnly: !!process.env.CI,
+  workers: Math.max(2, availableParallelism() - 1),
+  timeout: 180_000,
+  expect: { timeout: 20_000 },
+  reporter: 'list',
+  projects: [
+    { name: 'app', testDir: 'tests/app' },
+    { name: 'corpus', testDir: 'tests/corpus', timeout: 1_800_000 },
+  ],
+});

@@ -1,0 +1,8 @@
+import { build } from 'esbuild';
+import { run } from './run.ts';
+import { workerBundle } from './workers.ts';
+
+export async function buildApp(): Promise<void> {
+  await build({ ...workerBundle(), minify: true });
+  run('ng', ['build']);
+}

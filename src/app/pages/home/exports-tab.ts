@@ -1,0 +1,61 @@
+import { Component, computed, inject, signal } from '@angular/core';
+import { InfiniteScrollCustomEvent, IonContent, IonInfiniteScroll, IonList, NavController } from '@ionic/angular';
+import { fileTrayFullSharp, musicalNotesSharp } from 'ionicons/icons';
+import { MediaFactsPipe } from '../../pipes/media-facts.pipe';
+import { OutputActions } from '../../services/export/output-actions';
+import { Library } from '../../services/library/library';
+import { EmptyState } from '../../shared/ui/empty-state';
+import { HomeHeader } from './home-header';
+import { LibraryRow } from './library-row';
+
+const PAGE_ROWS = 24;
+
+@Component({
+  selector: 'app-exports-tab',
+  imports: [EmptyState, HomeHeader, IonContent, IonInfiniteScroll, IonList, LibraryRow, MediaFactsPipe],
+  template: `
+    <app-home-header heading="Exports" />
+    <ion-content>
+      @if (shown().length > 0) {
+        <ion-list>
+          @for (output of shown(); track output.id) {
+            <app-library-row
+              data-testid="export"
+              [name]="output.name"
+              [facts]="output.media | mediaFacts: output.format"
+              [date]="output.createdAt"
+              [icon]="icons.musicalNotesSharp"
+              (opened)="navigation.navigateForward(['/result', output.id])"
+              (deleted)="actions.delete(output)"
+            />
+          }
+        </ion-list>
+      } @else {
+        <app-empty-state [icon]="icons.fileTrayFullSharp" message="Nothing exported yet" />
+      }
+      <ion-infinite-scroll
+        threshold="100%"
+        [disabled]="shown().length === outputs().length"
+        (ionInfinite)="showMore($event)"
+      />
+    </ion-content>
+  `,
+  styles: 'ion-list { max-width: var(--column); margin: 0 auto; }',
+})
+export class ExportsTab {
+  protected readonly actions = inject(OutputActions);
+  protected readonly navigation = inject(NavController);
+  protected readonly outputs = inject(Library).outputs.all;
+  private readonly rows = signal(PAGE_ROWS);
+  protected readonly shown = computed(() =>
+    this.outputs()
+      .toSorted((a, b) => b.createdAt.localeCompare(a.createdAt))
+      .slice(0, this.rows()),
+  );
+  protected readonly icons = { fileTrayFullSharp, musicalNotesSharp };
+
+  protected showMore(event: InfiniteScrollCustomEvent): void {
+    this.rows.update((rows) => rows + PAGE_ROWS);
+    void event.target.complete();
+  }
+}

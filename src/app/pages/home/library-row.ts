@@ -1,0 +1,61 @@
+import { DatePipe } from '@angular/common';
+import { Component, input, output } from '@angular/core';
+import { IonIcon, IonItem, IonItemOption, IonItemOptions, IonItemSliding } from '@ionic/angular';
+
+/** A row of Projects or Exports: tap to open, swipe to delete. */
+@Component({
+  selector: 'app-library-row',
+  imports: [DatePipe, IonIcon, IonItem, IonItemOption, IonItemOptions, IonItemSliding],
+  host: { role: 'listitem' },
+  template: `
+    <ion-item-sliding #sliding>
+      <ion-item
+        [button]="true"
+        [detail]="false"
+        lines="full"
+        role="none"
+        (click)="opened.emit()"
+        (keydown.delete)="deleted.emit()"
+      >
+        <div class="window" slot="start"><ion-icon [icon]="icon()" aria-hidden="true" /></div>
+        <div class="text">
+          <span class="file-name">{{ name() }}</span>
+          <span class="soft counter">{{ facts() }}</span>
+          <span class="soft">{{ date() | date: 'd MMM y, HH:mm' }}</span>
+        </div>
+      </ion-item>
+      <ion-item-options>
+        <ion-item-option color="danger" (click)="sliding.close(); deleted.emit()">Delete</ion-item-option>
+      </ion-item-options>
+    </ion-item-sliding>
+  `,
+  styles: `
+    .window {
+      align-items: center;
+      justify-content: center;
+      width: 64px;
+      height: 64px;
+      margin: 10px 12px 10px 0;
+      padding: 0;
+      overflow: hidden;
+      color: var(--signal);
+      font-size: 26px;
+    }
+    .text {
+      display: grid;
+      padding: 8px 0;
+      font-size: 0.875rem;
+    }
+    .file-name {
+      font-size: 1rem;
+    }
+  `,
+})
+export class LibraryRow {
+  readonly name = input.required<string>();
+  readonly facts = input.required<string>();
+  readonly date = input.required<string>();
+  readonly icon = input.required<string>();
+  readonly opened = output();
+  readonly deleted = output();
+}

@@ -1,0 +1,30 @@
+.column {
+  min-height: 100%;
+  gap: 12px;
+}
+
+.window {
+  flex: 1;
+  align-items: center;
+  justify-content: center;
+  padding: 24px;
+  text-align: center;
+}
+
+.window ion-icon,
+.window ion-spinner {
+  width: 56px;
+  height: 56px;
+  color: var(--signal);
+}
+
+h2 {
+  margin: 8px 0 0;
+  font: 600 1.7rem var(--label-face);
+  letter-spacing: 0.05em;
+  text-transform: uppercase;
+}
+
+.window p {
+  max-width: 20rem;
+}

@@ -1,0 +1,33 @@
+<app-page-header [heading]="tool().title" />
+<ion-content>
+  <div class="column">
+    @if (refusal(); as refusal) {
+      <app-notice [failure]="refusal.failure" [subject]="refusal.name" />
+    }
+    <div class="window" aria-live="polite">
+      @if (reading(); as name) {
+        <ion-spinner name="lines-sharp" aria-hidden="true" />
+        <h2>Reading</h2>
+        <p class="file-name">{{ name }}</p>
+      } @else {
+        <ion-icon [icon]="tool().icon" aria-hidden="true" />
+        <h2>Choose a video</h2>
+        <p class="soft">
+          MP4, MOV, M4V, MKV, WebM, AVI, FLV, TS, MPG, 3GP or GIF{{
+            tool().takesAudioFiles ? ', or an audio file' : ''
+          }}. Any size.
+        </p>
+      }
+    </div>
+  </div>
+</ion-content>
+<app-action-bar>
+  <div class="keys">
+    <button class="key main" data-testid="pick-photos" [disabled]="!!reading()" (click)="pick('photos')">
+      <ion-icon [icon]="icons.imagesSharp" aria-hidden="true" /> Photos
+    </button>
+    <button class="key main" data-testid="pick-files" [disabled]="!!reading()" (click)="pick('files')">
+      <ion-icon [icon]="icons.folderOpenSharp" aria-hidden="true" /> Files
+    </button>
+  </div>
+</app-action-bar>

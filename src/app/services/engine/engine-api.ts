@@ -1,0 +1,27 @@
+import { AudioTrack, MediaInfo } from '../../shared/model/media-info';
+import { PcmFormat, Plan, SoundPiece } from '../../shared/planning/plan';
+import { ByteSource } from '../files/byte-source';
+
+export interface Source {
+  readonly bytes: ByteSource;
+  readonly media: MediaInfo;
+}
+
+export type SourcesById = Readonly<Record<string, Source>>;
+
+/** A stream across threads, which makes an item only when asked for one. `next` gives null at the end. */
+export interface Feed<T> {
+  next(): Promise<T | null>;
+  close(): void;
+}
+
+/** What an engine worker does for the UI thread. */
+export interface EngineApi {
+  compileCore(): Promise<WebAssembly.Module>;
+  adoptCore(core: WebAssembly.Module): void;
+  probe(bytes: ByteSource): Promise<MediaInfo>;
+  /** Writes the plan's output to `path`, and returns what that file turned out to be. */
+  run(plan: Plan, sources: SourcesById, path: string, onProgress: (done: number) => void): Promise<MediaInfo>;
+  peaks(source: Source, track: AudioTrack, count: number): Feed<number[]>;
+  sound(pieces: readonly SoundPiece[], pcm: PcmFormat, sources: SourcesById): Feed<Uint8Array<ArrayBuffer>>;
+}

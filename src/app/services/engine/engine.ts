@@ -1,0 +1,97 @@
+import { Injectable } from '@angular/core';
+import { proxy, releaseProxy, Remote } from 'comlink';
+import { AudioTrack, MediaInfo } from '../../shared/model/media-info';
+import { Capabilities, PcmFormat, Plan, SoundPiece } from '../../shared/planning/plan';
+import { ByteSource } from '../files/byte-source';
+import { EngineApi, Feed, Source, SourcesById } from './engine-api';
+import { WorkerLink } from './worker-link';
+
+/** Past this, more encoders cost more memory than they save time. */
+const MOST_CORES = 6;
+
+/**
+ * The one door to the media engines. Probes and previews share a worker. Each job gets its own, so that stopping it,
+ * or its crashing, touches nothing else, and its memory goes with it.
+ */
+@Injectable({ providedIn: 'root' })
+export class Engine {
+  private shared: WorkerLink<EngineApi> | null = null;
+  private spare: WorkerLink<EngineApi> | null = null;
+
+  /** Loads the engines ahead of need. */
+  warmUp(): void {
+    this.spare ??= new WorkerLink('engine');
+    this.viewer.call((api) => api.compileCore()).catch(() => undefined); // The first real call reports a failure.
+  }
+
+  capabilities(): Promise<Capabilities> {
+    return Promise.resolve({ cores: Math.min(navigator.hardwareConcurrency, MOST_CORES), packetCopy: true });
+  }
+
+  probe(bytes: ByteSource): Promise<MediaInfo> {
+    return this.viewer.call((api) => api.probe(bytes));
+  }
+
+  async run(
+    plan: Plan,
+    sources: SourcesById,
+    path: string,
+    onProgress: (done: number) => void,
+    signal: AbortSignal,
+  ): Promise<MediaInfo> {
+    signal.throwIfAborted();
+    const worker = this.spare && !this.spare.ended ? this.spare : new WorkerLink<EngineApi>('engine');
+    this.spare = null;
+    const stop = () => worker.end(signal.reason);
+    signal.addEventListener('abort', stop);
+    try {
+      return await worker.call(async (api) => {
+        await api.adoptCore(await this.viewer.call((viewer) => viewer.compileCore()));
+        return api.run(plan, sources, path, proxy(onProgress));
+      });
+    } finally {
+      signal.removeEventListener('abort', stop);
+      worker.end();
+      this.warmUp();
+    }
+  }
+
+  peaks(source: Source, track: AudioTrack, count: number, signal: AbortSignal): AsyncGenerator<number[]> {
+    return this.read((api) => api.peaks(source, track, count), signal);
+  }
+
+  sound(
+    pieces: readonly SoundPiece[],
+    pcm: PcmFormat,
+    sources: SourcesById,
+    signal: AbortSignal,
+  ): AsyncGenerator<Uint8Array<ArrayBuffer>> {
+    return this.read((api) => api.sound(pieces, pcm, sources), signal);
+  }
+
+  private get viewer(): WorkerLink<EngineApi> {
+    if (!this.shared || this.shared.ended) this.shared = new WorkerLink('engine');
+    return this.shared;
+  }
+
+  /** Ends quietly when `signal` is aborted. */
+  private async *read<T>(open: (api: Remote<EngineApi>) => Promise<Feed<T>>, signal: AbortSignal): AsyncGenerator<T> {
+    const worker = this.viewer;
+    const feed = (await worker.call(open)) as Remote<Feed<T>>;
+    const close = () => void feed.close();
+    signal.addEventListener('abort', close);
+    try {
+      while (!signal.aborted) {
+        const item = (await worker.call(() => feed.next())) as T | null;
+        if (item === null) return;
+        yield item;
+      }
+    } catch (error) {
+      if (!signal.aborted) throw error;
+    } finally {
+      signal.removeEventListener('abort', close);
+      close();
+      feed[releaseProxy]();
+    }
+  }
+}

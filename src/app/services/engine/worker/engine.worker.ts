@@ -1,0 +1,59 @@
+import { expose, proxy, transfer } from 'comlink';
+import { FailureError, failureOf } from '../../../shared/model/failure';
+import { bytesPerSample } from '../../../shared/planning/plan';
+import { EngineApi, Feed } from '../engine-api';
+import { transferFailures } from '../failure-transfer';
+import { adoptCore, compiledCore } from './ffmpeg/compiled-core';
+import { probe } from './probe/probe';
+import { runPlan } from './run-plan';
+import { decodeSound } from './sound/decode-sound';
+import { peaks } from './sound/peaks';
+
+const PROGRESS_INTERVAL_MS = 100;
+
+function feed<T>(
+  produce: (signal: AbortSignal) => AsyncGenerator<T>,
+  owned: (item: T) => Transferable[] = () => [],
+): Feed<T> {
+  const closing = new AbortController();
+  const items = produce(closing.signal);
+  return proxy({
+    async next() {
+      const item = await items.next();
+      return item.done ? null : transfer(item.value, owned(item.value));
+    },
+    close() {
+      closing.abort();
+      items.return(null).catch(() => undefined);
+    },
+  });
+}
+
+const api: EngineApi = {
+  compileCore: compiledCore,
+  adoptCore,
+  probe,
+  async run(plan, sources, path, onProgress) {
+    let reportedAt = 0;
+    const file = await runPlan(plan, sources, path, (done) => {
+      if (performance.now() - reportedAt < PROGRESS_INTERVAL_MS) return;
+      reportedAt = performance.now();
+      onProgress(done);
+    });
+    return probe(file).catch((error: unknown) => {
+      if (failureOf(error).code !== 'unreadable') throw error;
+      throw new FailureError({ code: 'wrong-output', detail: "It couldn't be played." });
+    });
+  },
+  peaks: (source, track, count) => feed((signal) => peaks(source, track, count, signal)),
+  sound: (pieces, pcm, sources) => {
+    const options = { blockSamples: pcm.sampleRate / 4, windowBytes: 4 * pcm.sampleRate * bytesPerSample(pcm) };
+    return feed(
+      (signal) => decodeSound(pieces, pcm, sources, { ...options, signal }),
+      (block) => [block.buffer],
+    );
+  },
+};
+
+transferFailures();
+expose(api);

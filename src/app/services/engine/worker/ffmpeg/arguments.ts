@@ -1,0 +1,22 @@
+import { MediaInfo } from '../../../../shared/model/media-info';
+import { toSeconds } from '../../../../shared/time/time-range';
+import { inputPath } from './protocol';
+
+export const seconds = (us: number): string => toSeconds(us).toFixed(6);
+
+/**
+ * Opens a source so that ffmpeg's time zero is the app's time `fromUs`, seeking there if need be.
+ * Left alone, ffmpeg takes as zero the start of any stream or, in TS and MPG, of the streams in use.
+ */
+export function sourceArgs(media: MediaInfo, fromUs = 0, position = 0): string[] {
+  const leadUs = media.originUs - media.containerStartUs;
+  // An offset of exactly zero would count as none.
+  const zero = fromUs > 0 ? ['-ss', seconds(leadUs + fromUs)] : ['-itsoffset', seconds(-leadUs || 1)];
+  return [...zero, '-i', inputPath(position)];
+}
+
+/** Nothing of the source's metadata is carried over but its date: it can hold a place or a device's identity. */
+export function metadataArgs(recordedAt: string | null): string[] {
+  const date = recordedAt ? ['-metadata', `creation_time=${recordedAt}`] : [];
+  return ['-map_metadata', '-1', '-map_chapters', '-1', ...date];
+}

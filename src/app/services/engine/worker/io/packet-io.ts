@@ -1,0 +1,45 @@
+import {
+  CustomSource,
+  Input,
+  InputTrack,
+  MATROSKA,
+  MetadataTags,
+  MP4,
+  MPEG_TS,
+  QTFF,
+  StreamTarget,
+  WEBM,
+} from 'mediabunny';
+import { Track } from '../../../../shared/model/media-info';
+import { ByteSource } from '../../../files/byte-source';
+import { ChunkWriter } from '../../../files/worker/disk-file';
+import { ReadAhead } from './read-ahead';
+
+/** Only formats with a sure signature: given all of them, Mediabunny can take an MPG for an MP3. */
+const FORMATS = [MP4, QTFF, MATROSKA, WEBM, MPEG_TS];
+
+export function openInput(source: ByteSource): Input {
+  const reader = new ReadAhead(source);
+  return new Input({
+    formats: FORMATS,
+    source: new CustomSource({
+      getSize: () => source.size,
+      read: (start, end) => reader.read(start, end),
+      prefetchProfile: 'fileSystem',
+    }),
+  });
+}
+
+export async function findTrack(input: Input, track: Track): Promise<InputTrack> {
+  const found = (await input.getTracks()).find(({ id }) => id === track.packets?.trackId);
+  if (!found) throw new Error(`Track ${track.index} was not found.`);
+  return found;
+}
+
+export const diskTarget = (write: ChunkWriter): StreamTarget =>
+  new StreamTarget(new WritableStream({ write }), { chunked: true, chunkSize: 2 ** 21 });
+
+/** Only the recording date is carried over. */
+export function packetTags(recordedAt: string | null): MetadataTags {
+  return recordedAt ? { date: new Date(recordedAt), creationTime: new Date(recordedAt) } : { creationTime: null };
+}

@@ -1,0 +1,16 @@
+import { Plan } from '../../../shared/planning/plan';
+import { SourcesById } from '../engine-api';
+import { copySound } from './sound/copy-sound';
+import { encodeSound } from './sound/encode-sound';
+
+/** Carries out a plan, and writes its result to `path`. Progress runs from 0 to 1. */
+export function runPlan(
+  plan: Plan,
+  sources: SourcesById,
+  path: string,
+  onProgress: (done: number) => void,
+): Promise<File> {
+  const job = { sources, onTime: (us: number) => onProgress(us / plan.expected.durationUs) };
+  const file = { path, muxer: plan.fileType.muxer, recordedAt: plan.recordedAt };
+  return plan.sound.action === 'copy' ? copySound(plan.sound, file, job) : encodeSound(plan.sound, file, job);
+}

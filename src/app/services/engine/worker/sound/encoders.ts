@@ -1,0 +1,31 @@
+import { AudioCodec } from 'mediabunny';
+import { AudioCodecId } from '../../../../shared/formats/audio-codecs';
+import { SoundEncoding } from '../../../../shared/planning/plan';
+import { pcmCodecArgs } from './decode-sound';
+import { aacSplicer } from './splicing/aac-splicer';
+import { FLAC_BLOCK_SAMPLES, flacSplicer } from './splicing/flac-splicer';
+import { mp3Splicer } from './splicing/mp3-splicer';
+import { Splicer } from './splicing/splicer';
+import { vorbisSplicer } from './splicing/vorbis-splicer';
+
+interface Encoder {
+  readonly args: (encoding: SoundEncoding) => string[];
+  /** With this, the codec is encoded on all cores. */
+  readonly spliced?: { readonly splicer: Splicer; readonly packetCodec: AudioCodec };
+}
+
+const lossy =
+  (...args: string[]): Encoder['args'] =>
+  ({ bitrateKbps }) => ['-c:a', ...args, '-b:a', `${bitrateKbps}k`];
+
+export const ENCODERS: Record<AudioCodecId, Encoder> = {
+  mp3: { args: lossy('libmp3lame'), spliced: { splicer: mp3Splicer, packetCodec: 'mp3' } },
+  // Without `bitexact`, each encoder would put its name into one of its first frames.
+  aac: { args: lossy('aac', '-flags:a', '+bitexact'), spliced: { splicer: aacSplicer, packetCodec: 'aac' } },
+  vorbis: { args: lossy('libvorbis'), spliced: { splicer: vorbisSplicer, packetCodec: 'vorbis' } },
+  flac: {
+    args: () => ['-c:a', 'flac', '-frame_size', String(FLAC_BLOCK_SAMPLES)],
+    spliced: { splicer: flacSplicer, packetCodec: 'flac' },
+  },
+  pcm: { args: ({ pcm }) => pcmCodecArgs(pcm) },
+};

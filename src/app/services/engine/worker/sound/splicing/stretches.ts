@@ -1,0 +1,54 @@
+import { clamp } from '../../../../../shared/model/clamp';
+import { concatBytes } from '../../io/concat-bytes';
+import { Splicer } from './splicer';
+
+/** Interleaved samples for one encoder. All but the last run on into the next stretch by the splicer's overlap. */
+export interface Stretch {
+  readonly firstSample: number;
+  readonly pcm: Uint8Array<ArrayBuffer>;
+}
+
+export interface StretchSizing {
+  readonly sampleBytes: number;
+  readonly expectedSamples: number;
+  readonly workers: number;
+}
+
+/** Each stretch costs an instance and an overlap, and each in flight costs memory. */
+const FEWEST_SAMPLES = 2 ** 18;
+const MOST_BYTES = 12 * 2 ** 20;
+
+/** Stretches start short, so that every core soon has work, and end short, so that all finish together. */
+function ownSamples(
+  index: number,
+  firstSample: number,
+  { sampleBytes, expectedSamples, workers }: StretchSizing,
+): number {
+  const share = Math.min((expectedSamples - firstSample) / (workers + 1), FEWEST_SAMPLES * (index + 2));
+  return clamp(share, FEWEST_SAMPLES, MOST_BYTES / sampleBytes);
+}
+
+export async function* cutStretches(
+  blocks: AsyncIterable<Uint8Array<ArrayBuffer>>,
+  { gridSamples, overlapSteps }: Splicer,
+  sizing: StretchSizing,
+): AsyncGenerator<Stretch> {
+  let held: Uint8Array<ArrayBuffer>[] = [];
+  let heldBytes = 0;
+  let firstSample = 0;
+  let index = 0;
+  for await (const block of blocks) {
+    held.push(block);
+    heldBytes += block.length;
+    const own = Math.ceil(ownSamples(index, firstSample, sizing) / gridSamples) * gridSamples;
+    const stretchBytes = (own + overlapSteps * gridSamples) * sizing.sampleBytes;
+    if (heldBytes <= stretchBytes) continue;
+    const all = concatBytes(held);
+    yield { firstSample, pcm: all.subarray(0, stretchBytes) };
+    held = [all.slice(own * sizing.sampleBytes)];
+    heldBytes -= own * sizing.sampleBytes;
+    firstSample += own;
+    index++;
+  }
+  if (heldBytes > 0) yield { firstSample, pcm: concatBytes(held) };
+}

@@ -1,0 +1,52 @@
+import { inject, Injectable } from '@angular/core';
+import { isPending } from '../../shared/model/records';
+import { ifUnused } from '../files/locks';
+import { sweepScratch } from '../files/scratch';
+import { Sources } from '../files/sources';
+import { Library } from '../library/library';
+import { ExportQueue } from './export-queue';
+import { Outputs } from './outputs';
+
+/** At launch, settles whatever a closed or killed app left half done. Another tab's live work is left alone. */
+@Injectable({ providedIn: 'root' })
+export class Recovery {
+  private readonly library = inject(Library);
+  private readonly outputs = inject(Outputs);
+  private readonly queue = inject(ExportQueue);
+  private readonly sources = inject(Sources);
+
+  async run(): Promise<void> {
+    const { jobs, outputs } = this.library;
+    const unsettled = jobs
+      .all()
+      .filter((job) => isPending(job) || (job.status === 'succeeded') !== !!outputs.get(job.id));
+    const waiting: Promise<void>[] = [];
+    for (const { id } of unsettled.sort((a, b) => a.queuedAt.localeCompare(b.queuedAt))) {
+      await ifUnused(id, async () => {
+        if ((await this.settle(id)) === 'queued') waiting.push(this.queue.retry(id));
+      });
+    }
+    await Promise.all([...waiting, sweepScratch(), this.sources.sweep()]);
+  }
+
+  private async settle(id: string): Promise<'queued' | 'settled'> {
+    const { jobs, outputs } = this.library;
+    const [job, output] = await Promise.all([jobs.reload(id), outputs.reload(id)]);
+    if (!job) return 'settled';
+    if (output) {
+      await jobs.put({ ...job, status: 'succeeded', progress: 1, failure: null, finishedAt: output.createdAt });
+      return 'settled';
+    }
+    await this.outputs.removeUnlisted(id);
+    if (job.status === 'succeeded') await jobs.remove(id);
+    if (job.status === 'running') {
+      await jobs.put({
+        ...job,
+        status: 'failed',
+        failure: { code: 'interrupted' },
+        finishedAt: new Date().toISOString(),
+      });
+    }
+    return job.status === 'queued' ? 'queued' : 'settled';
+  }
+}

@@ -1,0 +1,31 @@
+/** A file on a phone, as the web view can fetch it. Its server must honour both ends of a range. */
+export interface UrlSource {
+  readonly url: string;
+  readonly size: number;
+}
+
+/** The one way in which the app reads media: a browser gives a `File`, a phone gives an address. */
+export type ByteSource = Blob | UrlSource;
+
+const rangeOf = (start: number, end: number) => `bytes=${start}-${end - 1}`;
+const unreadable = () => new DOMException('The file could not be read.', 'NotReadableError');
+
+/** The bytes from `start` up to `end` or the end of the file. */
+export async function readBytes(source: ByteSource, start: number, end: number): Promise<Uint8Array<ArrayBuffer>> {
+  const last = Math.min(end, source.size);
+  if (source instanceof Blob) return new Uint8Array(await source.slice(start, last).arrayBuffer());
+  const response = await fetch(source.url, { headers: { Range: rangeOf(start, last) } }).catch(() => null);
+  if (!response?.ok) throw unreadable();
+  return new Uint8Array(await response.arrayBuffer());
+}
+
+/** `readBytes` for an address, in a worker that can't wait. */
+export function readUrlSync(source: UrlSource, start: number, end: number): Uint8Array<ArrayBuffer> {
+  const request = new XMLHttpRequest();
+  request.open('GET', source.url, false);
+  request.responseType = 'arraybuffer';
+  request.setRequestHeader('Range', rangeOf(start, Math.min(end, source.size)));
+  request.send();
+  if (request.status >= 300) throw unreadable();
+  return new Uint8Array(request.response as ArrayBuffer);
+}

@@ -1,0 +1,19 @@
+import pRetry from 'p-retry';
+import { ifUnused } from './locks';
+import { folderAt, removeAt } from './opfs';
+
+const ROOT = 'scratch';
+
+/** The OPFS folder for a job's temporary files. */
+export const scratchFolder = (jobId: string): string => `${ROOT}/${jobId}`;
+
+/** A stopped worker takes a moment to let go of its files. */
+export const clearScratch = (jobId: string): Promise<void> =>
+  pRetry(() => removeAt(scratchFolder(jobId)), { retries: 100, factor: 1, minTimeout: 40 });
+
+/** Removes what jobs that no longer run have left behind. */
+export async function sweepScratch(): Promise<void> {
+  const jobIds = [];
+  for await (const name of (await folderAt(ROOT)).keys()) jobIds.push(name);
+  await Promise.all(jobIds.map((id) => ifUnused(id, () => clearScratch(id))));
+}

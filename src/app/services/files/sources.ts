@@ -1,0 +1,91 @@
+import { inject, Injectable } from '@angular/core';
+import pLimit from 'p-limit';
+import { filter, firstValueFrom } from 'rxjs';
+import { FailureError } from '../../shared/model/failure';
+import { MediaInfo } from '../../shared/model/media-info';
+import { SourceMedia } from '../../shared/model/records';
+import { Source, SourcesById } from '../engine/engine-api';
+import { Library } from '../library/library';
+import { ByteSource } from './byte-source';
+import { ifUnused, markInUse } from './locks';
+import { Workspace } from './workspace';
+
+export interface PickedFile {
+  readonly name: string;
+  readonly origin: SourceMedia['origin'];
+  readonly bytes: ByteSource;
+}
+
+const SPACE_MARGIN = 1.5;
+const copyUri = (id: string) => `sources/${id}`;
+
+/** The files that the user has picked. Work starts from the picked file at once; its workspace copy is made behind. */
+@Injectable({ providedIn: 'root' })
+export class Sources {
+  private readonly library = inject(Library);
+  private readonly workspace = inject(Workspace);
+  /** Picked files that have no copy yet. */
+  private readonly uncopied = new Map<string, ByteSource>();
+  private readonly oneAtATime = pLimit(1);
+
+  async add(file: PickedFile, media: MediaInfo): Promise<SourceMedia> {
+    const id = crypto.randomUUID();
+    const source = {
+      id,
+      origin: file.origin,
+      fileName: file.name,
+      media,
+      uri: null,
+      importedAt: new Date().toISOString(),
+    };
+    const release = await markInUse(id);
+    await this.library.sources.put(source);
+    this.uncopied.set(id, file.bytes);
+    // If there can be no copy, the picked file serves for as long as this tab lives.
+    this.oneAtATime(() => this.copy(source, file.bytes)).then(release, () => undefined);
+    return source;
+  }
+
+  async open(id: string): Promise<Source> {
+    const source = this.library.sources.get(id);
+    const bytes = source?.uri ? await this.workspace.open(source.uri).catch(() => null) : this.uncopied.get(id);
+    if (!source || !bytes) throw new FailureError({ code: 'source-gone' });
+    return { bytes, media: source.media };
+  }
+
+  async openAll(ids: readonly string[]): Promise<SourcesById> {
+    return Object.fromEntries(await Promise.all(ids.map(async (id) => [id, await this.open(id)] as const)));
+  }
+
+  /** Forgets the sources whose copy was never finished, and whose picked file went with its tab. */
+  async sweep(): Promise<void> {
+    for (const { id } of this.library.sources.all().filter((source) => !source.uri)) {
+      await ifUnused(id, async () => {
+        if ((await this.library.sources.reload(id))?.uri === null) await this.remove(id);
+      });
+    }
+  }
+
+  private async remove(id: string): Promise<void> {
+    await this.workspace.remove(copyUri(id));
+    await this.library.sources.remove(id);
+  }
+
+  private async copy(source: SourceMedia, bytes: ByteSource): Promise<void> {
+    const neededBytes = bytes.size * SPACE_MARGIN;
+    if (neededBytes > (await this.workspace.freeBytes())) throw new FailureError({ code: 'no-space', neededBytes });
+    const uri = copyUri(source.id);
+    try {
+      await this.workspace.copyIn(bytes, uri, () => this.whenNoJobRuns());
+      await this.library.sources.put({ ...source, uri });
+      this.uncopied.delete(source.id);
+    } catch (error) {
+      await this.workspace.remove(uri);
+      throw error;
+    }
+  }
+
+  private async whenNoJobRuns(): Promise<void> {
+    await firstValueFrom(this.library.jobs.all$.pipe(filter((jobs) => jobs.every((job) => job.status !== 'running'))));
+  }
+}

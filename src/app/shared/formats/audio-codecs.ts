@@ -1,0 +1,18 @@
+export type AudioCodecId = 'mp3' | 'aac' | 'vorbis' | 'flac' | 'pcm';
+
+/** A lossy codec gets mono or stereo at one of `LOSSY_SAMPLE_RATES`; a lossless one gets the source as it is. */
+export type AudioCodec =
+  | { readonly lossless: true; readonly maxDepth: 24 | 32; readonly bytesPerPcmByte: number }
+  | { readonly lossless: false; readonly maxKbps: (channels: number, sampleRate: number) => number };
+
+export const LOSSY_SAMPLE_RATES = [44_100, 48_000] as const;
+
+export const AUDIO_CODECS: Record<AudioCodecId, AudioCodec> = {
+  mp3: { lossless: false, maxKbps: () => 320 },
+  // An AAC frame holds at most 6144 bits a channel for its 1024 samples.
+  aac: { lossless: false, maxKbps: (channels, sampleRate) => Math.floor((6 * channels * sampleRate) / 1000) },
+  // libvorbis has no mode above these rates, and refuses to start.
+  vorbis: { lossless: false, maxKbps: (channels) => (channels === 1 ? 240 : 500) },
+  flac: { lossless: true, maxDepth: 24, bytesPerPcmByte: 0.6 },
+  pcm: { lossless: true, maxDepth: 32, bytesPerPcmByte: 1 },
+};

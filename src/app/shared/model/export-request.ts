@@ -1,0 +1,16 @@
+import { AudioFormatId } from '../formats/audio-formats';
+import { Composition } from './composition';
+
+export interface AudioOutput {
+  readonly kind: 'audio';
+  /** `original` copies the track into its natural file type. */
+  readonly format: AudioFormatId | 'original';
+  readonly bitrateKbps: number;
+}
+
+export type OutputSpec = AudioOutput;
+
+export interface ExportRequest {
+  readonly composition: Composition;
+  readonly output: OutputSpec;
+}

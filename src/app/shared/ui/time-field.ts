@@ -1,0 +1,97 @@
+import { Component, effect, ElementRef, input, output, viewChild } from '@angular/core';
+import { toSignal } from '@angular/core/rxjs-interop';
+import { AbstractControl, FormControl, ReactiveFormsModule, ValidationErrors } from '@angular/forms';
+import { map } from 'rxjs';
+import { TimeRange } from '../time/time-range';
+import { formatTimecode, parseTimecode } from '../time/timecode';
+import { Handle, TrimRules } from '../time/trim';
+
+let fields = 0;
+
+/** One end of a trim, typed. Times count from the start of the rules' bounds. */
+@Component({
+  selector: 'app-time-field',
+  imports: [ReactiveFormsModule],
+  host: { class: 'group' },
+  template: `
+    <label class="label" [for]="id">{{ handle() === 'startUs' ? 'Start' : 'End' }}</label>
+    <div class="row">
+      <ng-content select="[before]" />
+      <input
+        #field
+        class="field counter grow"
+        autocomplete="off"
+        enterkeyhint="done"
+        [id]="id"
+        [formControl]="control"
+        [attr.data-testid]="handle() === 'startUs' ? 'trim-start' : 'trim-end'"
+        [attr.aria-invalid]="!!problem()"
+        [attr.aria-describedby]="id + '-problem'"
+        (input)="send()"
+        (blur)="settle()"
+        (keydown.enter)="field.blur()"
+      />
+      <ng-content />
+    </div>
+    @if (problem()) {
+      <p class="error" role="alert" [id]="id + '-problem'">{{ problem() }}</p>
+    }
+  `,
+  styles: `
+    :host {
+      gap: 4px;
+    }
+    input {
+      font-size: 1rem;
+    }
+  `,
+})
+export class TimeField {
+  readonly handle = input.required<Handle>();
+  readonly range = input.required<TimeRange>();
+  readonly rules = input.required<TrimRules>();
+  readonly typed = output<number>();
+  readonly settled = output();
+
+  protected readonly id = `time-${++fields}`;
+  private readonly field = viewChild.required<ElementRef<HTMLInputElement>>('field');
+  protected readonly control = new FormControl('', {
+    nonNullable: true,
+    validators: (control) => this.validate(control),
+  });
+  readonly problem = toSignal(
+    this.control.statusChanges.pipe(map(() => this.control.getError('problem') as string | null)),
+  );
+
+  constructor() {
+    effect(() => {
+      this.range();
+      if (document.activeElement !== this.field().nativeElement) this.showRange();
+    });
+  }
+
+  protected send(): void {
+    const us = parseTimecode(this.control.value);
+    if (this.control.valid && us !== null) this.typed.emit(this.rules().bounds.startUs + us);
+  }
+
+  protected settle(): void {
+    if (this.control.valid) this.showRange();
+    this.settled.emit();
+  }
+
+  private showRange(): void {
+    this.control.reset(formatTimecode(this.range()[this.handle()] - this.rules().bounds.startUs, 'milliseconds'));
+  }
+
+  private validate({ value, dirty }: AbstractControl<string>): ValidationErrors | null {
+    if (!dirty) return null;
+    const typedUs = parseTimecode(value);
+    if (typedUs === null) return { problem: 'Type a time, such as 1:05 or 65.5' };
+    const { bounds, longestUs } = this.rules();
+    const us = bounds.startUs + typedUs;
+    if (this.handle() === 'endUs') return us > this.range().startUs ? null : { problem: 'Must be after the start' };
+    const latestUs = longestUs === undefined ? this.range().endUs : bounds.endUs;
+    return us < latestUs ? null : { problem: 'Must be before the end' };
+  }
+}
