@@ -16,7 +16,7 @@ import { Library } from './services/library/library';
 export const appConfig: ApplicationConfig = {
   providers: [
     provideBrowserGlobalErrorListeners(),
-    provideIonicAngular({ useSetInputAPI: true }),
+    provideIonicAngular({ useSetInputAPI: true, animated: !matchMedia('(prefers-reduced-motion: reduce)').matches }),
     { provide: RouteReuseStrategy, useClass: IonicRouteStrategy },
     // With routes in the hash, any static server can serve the app.
     provideRouter(routes, withHashLocation(), withComponentInputBinding()),

@@ -73,6 +73,7 @@ ion-range::part(knob) {
   transform: none;
 }
 
+ion-range::part(knob)::before,
 ion-range::part(tick),
 ion-range::part(tick-active) {
   display: none;

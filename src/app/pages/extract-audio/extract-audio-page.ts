@@ -6,7 +6,6 @@ import { TrackChoicesPipe } from '../../pipes/track-choices.pipe';
 import { ExportForm } from '../../services/export/export-form';
 import { screenSources } from '../../services/files/screen-sources';
 import { Library } from '../../services/library/library';
-import { onScreen } from '../../services/preview/on-screen';
 import { Player } from '../../services/preview/player';
 import { WAVEFORM_BARS, waveformOf } from '../../services/preview/waveform';
 import { AUDIO_CODECS } from '../../shared/formats/audio-codecs';
@@ -66,7 +65,6 @@ const SHORTEST_US = 50_000;
 })
 export class ExtractAudioPage {
   protected readonly player = inject(Player);
-  private readonly visible = onScreen();
 
   readonly ids = input.required<string>();
   private readonly sources = screenSources(computed(() => this.ids().split(',')));
@@ -104,14 +102,14 @@ export class ExtractAudioPage {
   protected readonly bars = WAVEFORM_BARS;
   protected readonly levels = waveformOf(() => {
     const [source, track] = [this.sources.opened()?.[this.source().id], this.track()];
-    return this.visible() && source && track ? { source, track } : null;
+    return source && track ? { source, track } : null;
   });
 
   protected readonly job = new ExportForm(
     computed(() => {
       const { format, bitrateKbps } = this.choices();
       const request = { composition: this.composition(), output: { kind: 'audio' as const, format, bitrateKbps } };
-      return { tool: 'extractAudio', name: stemOf(this.source().fileName), projectId: null, request };
+      return [{ tool: 'extractAudio', name: stemOf(this.source().fileName), projectId: null, request }];
     }),
   );
 
@@ -121,6 +119,5 @@ export class ExtractAudioPage {
       const [composition, sources] = [this.composition(), this.sources.opened()];
       untracked(() => sources && this.player.load(composition, sources));
     });
-    effect(() => this.visible() || this.player.pause());
   }
 }

@@ -28,3 +28,7 @@ h2 {
 .window p {
   max-width: 20rem;
 }
+
+ion-toggle {
+  min-height: var(--target);
+}

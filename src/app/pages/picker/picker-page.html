@@ -1,8 +1,15 @@
 <app-page-header [heading]="tool().title" />
 <ion-content>
   <div class="column">
-    @if (refusal(); as refusal) {
+    @for (refusal of refusals(); track $index) {
       <app-notice [failure]="refusal.failure" [subject]="refusal.name" />
+    }
+    @if (held()[0]; as clip) {
+      <app-notice
+        ><span
+          ><bdi>{{ clip.fileName }}</bdi> is ready. Choose at least one more clip.</span
+        ></app-notice
+      >
     }
     <div class="window" aria-live="polite">
       @if (reading(); as name) {
@@ -11,7 +18,7 @@
         <p class="file-name">{{ name }}</p>
       } @else {
         <ion-icon [icon]="tool().icon" aria-hidden="true" />
-        <h2>Choose a video</h2>
+        <h2>{{ tool().takes === 'clips' ? 'Choose 2 to ' + limits.mergeClips + ' clips' : 'Choose a video' }}</h2>
         <p class="soft">
           MP4, MOV, M4V, MKV, WebM, AVI, FLV, TS, MPG, 3GP or GIF{{
             tool().takesAudioFiles ? ', or an audio file' : ''
@@ -22,6 +29,9 @@
   </div>
 </ion-content>
 <app-action-bar>
+  @if (tool().takes === 'batch') {
+    <ion-toggle data-testid="select-several" justify="space-between" [formControl]="several">Select several</ion-toggle>
+  }
   <div class="keys">
     <button class="key main" data-testid="pick-photos" [disabled]="!!reading()" (click)="pick('photos')">
       <ion-icon [icon]="icons.imagesSharp" aria-hidden="true" /> Photos

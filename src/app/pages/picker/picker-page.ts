@@ -1,12 +1,14 @@
 import { Component, computed, inject, input, signal } from '@angular/core';
-import { IonContent, IonIcon, IonSpinner, NavController } from '@ionic/angular';
+import { FormControl, ReactiveFormsModule } from '@angular/forms';
+import { IonContent, IonIcon, IonSpinner, IonToggle, NavController } from '@ionic/angular';
 import { folderOpenSharp, imagesSharp } from 'ionicons/icons';
 import { asPicked, Picker, PickOptions } from '../../services/device/picker';
 import { Engine } from '../../services/engine/engine';
-import { Importer } from '../../services/files/importer';
+import { Importer, Refusal } from '../../services/files/importer';
 import { PickedFile } from '../../services/files/sources';
-import { Failure, failureOf } from '../../shared/model/failure';
-import { TOOL_IDS, TOOLS } from '../../shared/model/tools';
+import { LIMITS } from '../../shared/model/limits';
+import { SourceMedia } from '../../shared/model/records';
+import { Tool, TOOL_IDS, TOOLS } from '../../shared/model/tools';
 import { ActionBar } from '../../shared/ui/action-bar';
 import { Notice } from '../../shared/ui/notice';
 import { PageHeader } from '../../shared/ui/page-header';
@@ -14,7 +16,7 @@ import { TOOL_ICONS } from '../../shared/ui/tool-icons';
 
 @Component({
   selector: 'app-picker-page',
-  imports: [ActionBar, IonContent, IonIcon, IonSpinner, Notice, PageHeader],
+  imports: [ActionBar, IonContent, IonIcon, IonSpinner, IonToggle, Notice, PageHeader, ReactiveFormsModule],
   host: { '(dragover)': '$event.preventDefault()', '(drop)': 'drop($event)' },
   templateUrl: './picker-page.html',
   styleUrl: './picker-page.css',
@@ -26,9 +28,16 @@ export class PickerPage {
 
   readonly slug = input.required<string>();
   private readonly toolId = computed(() => TOOL_IDS.find((id) => TOOLS[id].slug === this.slug()) ?? 'extractAudio');
-  protected readonly tool = computed(() => ({ ...TOOLS[this.toolId()], icon: TOOL_ICONS[this.toolId()] }));
+  protected readonly tool = computed<Tool & { icon: string }>(() => ({
+    ...TOOLS[this.toolId()],
+    icon: TOOL_ICONS[this.toolId()],
+  }));
   protected readonly reading = signal<string | null>(null);
-  protected readonly refusal = signal<{ name: string; failure: Failure } | null>(null);
+  protected readonly refusals = signal<readonly Refusal[]>([]);
+  protected readonly several = new FormControl(false, { nonNullable: true });
+  protected readonly limits = LIMITS;
+  /** Readable clips that are still too few for a merge. */
+  protected readonly held = signal<readonly SourceMedia[]>([]);
   protected readonly icons = { folderOpenSharp, imagesSharp };
 
   constructor() {
@@ -36,25 +45,30 @@ export class PickerPage {
   }
 
   protected async pick(from: PickOptions['from']): Promise<void> {
-    await this.open(await this.picker.pick({ from, multiple: false, audioToo: this.tool().takesAudioFiles }));
+    const { takes, takesAudioFiles } = this.tool();
+    const multiple = takes === 'clips' || this.several.value;
+    await this.open(await this.picker.pick({ from, multiple, audioToo: takesAudioFiles }));
   }
 
   protected async drop(event: DragEvent): Promise<void> {
     event.preventDefault();
-    await this.open(asPicked(event.dataTransfer?.files ?? [], 'files'));
+    const files = asPicked(event.dataTransfer?.files ?? [], 'files');
+    await this.open(this.tool().takes === 'one' ? files.slice(0, 1) : files);
   }
 
-  private async open([file]: readonly PickedFile[]): Promise<void> {
-    if (!file || this.reading()) return;
-    this.refusal.set(null);
-    this.reading.set(file.name);
-    try {
-      const source = await this.importer.import(file);
-      await this.navigation.navigateForward(['/', this.tool().slug, source.id]);
-    } catch (error) {
-      this.refusal.set({ name: file.name, failure: failureOf(error) });
-    } finally {
-      this.reading.set(null);
+  private async open(files: readonly PickedFile[]): Promise<void> {
+    if (files.length === 0 || this.reading() !== null) return;
+    const tool = this.tool();
+    const limit = tool.takes === 'clips' ? 'mergeClips' : 'batchFiles';
+    if (this.held().length + files.length > LIMITS[limit]) {
+      return this.refusals.set([{ name: '', failure: { code: 'limit', limit } }]);
     }
+    this.refusals.set([]);
+    const sources = [...this.held(), ...(await this.importer.import(files, tool, (name) => this.reading.set(name)))];
+    const enough = sources.length >= (tool.takes === 'clips' ? 2 : 1);
+    if (enough) await this.navigation.navigateForward(['/', tool.slug, sources.map(({ id }) => id).join()]);
+    else this.refusals.set(this.importer.refused());
+    this.held.set(enough ? [] : sources);
+    this.reading.set(null);
   }
 }

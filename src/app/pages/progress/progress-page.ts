@@ -1,5 +1,5 @@
 import { PercentPipe } from '@angular/common';
-import { Component, computed, effect, inject, input, untracked } from '@angular/core';
+import { Component, computed, inject, input, untracked } from '@angular/core';
 import { toSignal } from '@angular/core/rxjs-interop';
 import { IonContent, NavController } from '@ionic/angular';
 import { interval, map } from 'rxjs';
@@ -7,7 +7,7 @@ import { TimecodePipe } from '../../pipes/timecode.pipe';
 import { Prompts } from '../../services/device/prompts';
 import { ExportQueue } from '../../services/export/export-queue';
 import { Library } from '../../services/library/library';
-import { onScreen } from '../../services/preview/on-screen';
+import { whileOnScreen } from '../../services/preview/on-screen';
 import { JobStatus } from '../../shared/model/records';
 import { TOOLS } from '../../shared/model/tools';
 import { ActionBar } from '../../shared/ui/action-bar';
@@ -36,7 +36,6 @@ export class ProgressPage {
   private readonly navigation = inject(NavController);
   private readonly prompts = inject(Prompts);
   protected readonly queue = inject(ExportQueue);
-  private readonly visible = onScreen();
   private readonly now = toSignal(interval(500).pipe(map(() => Date.now())), { initialValue: Date.now() });
 
   readonly id = input.required<string>();
@@ -60,9 +59,10 @@ export class ProgressPage {
   private readonly succeeded = computed(() => this.job()?.status === 'succeeded');
 
   constructor() {
-    effect(() => {
-      if (!this.succeeded() || !this.visible()) return;
-      void this.navigation.navigateForward(['/result', this.id()], { replaceUrl: true, animated: false });
+    whileOnScreen(() => {
+      if (!this.succeeded()) return;
+      const result = ['/result', this.id()];
+      void untracked(() => this.navigation.navigateForward(result, { replaceUrl: true, animated: false }));
     });
   }
 

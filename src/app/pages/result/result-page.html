@@ -30,17 +30,5 @@
       </div>
     </div>
   </ion-content>
-  <app-action-bar>
-    <div class="keys">
-      <button class="key" data-testid="share" (click)="actions.share([output])">
-        <ion-icon [icon]="icons.shareSocialSharp" aria-hidden="true" /> Share
-      </button>
-      <button class="key danger" data-testid="delete" (click)="delete(output)">
-        <ion-icon [icon]="icons.trashSharp" aria-hidden="true" /> Delete
-      </button>
-    </div>
-    <button class="key main" data-testid="save-to-files" (click)="actions.saveToFiles([output])">
-      <ion-icon [icon]="icons.downloadSharp" aria-hidden="true" /> Save to Files
-    </button>
-  </app-action-bar>
+  <app-output-keys [file]="output" (deleted)="delete(output)" />
 }

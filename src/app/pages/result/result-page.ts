@@ -1,32 +1,29 @@
 import { Component, computed, effect, inject, input, resource, untracked } from '@angular/core';
-import { IonButton, IonContent, IonIcon, NavController } from '@ionic/angular';
-import { downloadSharp, shareSocialSharp, trashSharp } from 'ionicons/icons';
+import { IonButton, IonContent, NavController } from '@ionic/angular';
 import { MediaFactsPipe } from '../../pipes/media-facts.pipe';
 import { OutputActions } from '../../services/export/output-actions';
 import { Outputs } from '../../services/export/outputs';
 import { Library } from '../../services/library/library';
-import { onScreen } from '../../services/preview/on-screen';
 import { Player } from '../../services/preview/player';
 import { WAVEFORM_BARS, waveformOf } from '../../services/preview/waveform';
 import { singleClip } from '../../shared/model/composition';
 import { soundTrack } from '../../shared/model/media-info';
 import { OutputFile } from '../../shared/model/records';
-import { ActionBar } from '../../shared/ui/action-bar';
 import { FileHeading } from '../../shared/ui/file-heading';
 import { Notice } from '../../shared/ui/notice';
 import { PageHeader } from '../../shared/ui/page-header';
 import { ScrubArea } from '../../shared/ui/scrub-area';
 import { Transport } from '../../shared/ui/transport';
 import { WaveformView } from '../../shared/ui/waveform-view';
+import { OutputKeys } from './output-keys';
 
 @Component({
   selector: 'app-result-page',
   imports: [
-    ActionBar,
     FileHeading,
     IonButton,
     IonContent,
-    IonIcon,
+    OutputKeys,
     MediaFactsPipe,
     Notice,
     PageHeader,
@@ -44,7 +41,6 @@ export class ResultPage {
   protected readonly navigation = inject(NavController);
   private readonly outputs = inject(Outputs);
   protected readonly player = inject(Player);
-  private readonly visible = onScreen();
 
   readonly id = input.required<string>();
   protected readonly output = computed(() => this.library.outputs.get(this.id()));
@@ -61,16 +57,14 @@ export class ResultPage {
   protected readonly levels = waveformOf(() => {
     const source = this.source();
     const track = source && soundTrack(source.media);
-    return this.visible() && source && track ? { source, track } : null;
+    return source && track ? { source, track } : null;
   });
-  protected readonly icons = { downloadSharp, shareSocialSharp, trashSharp };
 
   constructor() {
     effect(() => {
       const source = this.source();
       untracked(() => source && this.player.load(singleClip('output'), { output: source }));
     });
-    effect(() => this.visible() || this.player.pause());
   }
 
   protected async delete(output: OutputFile): Promise<void> {

@@ -17,8 +17,8 @@ export interface Feed<T> {
 
 /** What an engine worker does for the UI thread. */
 export interface EngineApi {
-  compileCore(): Promise<WebAssembly.Module>;
-  adoptCore(core: WebAssembly.Module): void;
+  /** Readies ffmpeg.wasm, and returns its compiled core. Given another worker's, it needn't compile its own. */
+  load(core?: WebAssembly.Module): Promise<WebAssembly.Module>;
   probe(bytes: ByteSource): Promise<MediaInfo>;
   /** Writes the plan's output to `path`, and returns what that file turned out to be. */
   run(plan: Plan, sources: SourcesById, path: string, onProgress: (done: number) => void): Promise<MediaInfo>;

@@ -20,8 +20,8 @@ export class Engine {
 
   /** Loads the engines ahead of need. */
   warmUp(): void {
-    this.spare ??= new WorkerLink('engine');
-    this.viewer.call((api) => api.compileCore()).catch(() => undefined); // The first real call reports a failure.
+    if (!this.spare || this.spare.ended) this.spare = new WorkerLink('engine');
+    this.loadCore(this.spare).catch(() => undefined); // The first real call reports a failure.
   }
 
   capabilities(): Promise<Capabilities> {
@@ -42,13 +42,11 @@ export class Engine {
     signal.throwIfAborted();
     const worker = this.spare && !this.spare.ended ? this.spare : new WorkerLink<EngineApi>('engine');
     this.spare = null;
-    const stop = () => worker.end(signal.reason);
+    const stop = () => worker.end(signal.reason as Error);
     signal.addEventListener('abort', stop);
     try {
-      return await worker.call(async (api) => {
-        await api.adoptCore(await this.viewer.call((viewer) => viewer.compileCore()));
-        return api.run(plan, sources, path, proxy(onProgress));
-      });
+      await this.loadCore(worker);
+      return await worker.call((api) => api.run(plan, sources, path, proxy(onProgress)));
     } finally {
       signal.removeEventListener('abort', stop);
       worker.end();
@@ -72,6 +70,10 @@ export class Engine {
   private get viewer(): WorkerLink<EngineApi> {
     if (!this.shared || this.shared.ended) this.shared = new WorkerLink('engine');
     return this.shared;
+  }
+
+  private loadCore(worker: WorkerLink<EngineApi>): Promise<unknown> {
+    return worker.call(async (api) => api.load(await this.viewer.call((viewer) => viewer.load())));
   }
 
   /** Ends quietly when `signal` is aborted. */

@@ -8,8 +8,8 @@ transferFailures();
 export class WorkerLink<Api> {
   private readonly worker: Worker;
   private readonly remote: Remote<Api>;
-  private readonly waiting = new Set<(reason: unknown) => void>();
-  private endedBy: { reason: unknown } | null = null;
+  private readonly waiting = new Set<(reason: Error) => void>();
+  private endedBy: Error | null = null;
 
   constructor(name: string) {
     this.worker = new Worker(new URL(`workers/${name}.worker.js`, document.baseURI), { type: 'module' });
@@ -23,8 +23,8 @@ export class WorkerLink<Api> {
   }
 
   call<T>(use: (remote: Remote<Api>) => Promise<T>): Promise<T> {
-    return new Promise<T>((resolve, reject: (reason: unknown) => void) => {
-      if (this.endedBy) return reject(this.endedBy.reason);
+    return new Promise<T>((resolve, reject) => {
+      if (this.endedBy) return reject(this.endedBy);
       this.waiting.add(reject);
       use(this.remote)
         .then(resolve, reject)
@@ -33,8 +33,8 @@ export class WorkerLink<Api> {
   }
 
   /** Stops the worker and all that it started. Calls under way fail with `reason`. */
-  end(reason?: unknown): void {
-    this.endedBy ??= { reason };
+  end(reason = new Error('The worker was stopped.')): void {
+    this.endedBy ??= reason;
     this.worker.terminate();
     for (const reject of this.waiting) reject(reason);
   }

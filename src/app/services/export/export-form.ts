@@ -16,9 +16,9 @@ export class ExportForm {
   private readonly device = resource({ loader: () => this.planner.capabilities() });
 
   private readonly outcome = computed<{ plan?: Plan; failure?: Failure }>(() => {
-    const device = this.device.value();
+    const [device, [job]] = [this.device.value(), this.jobs()];
     try {
-      return device ? { plan: this.planner.plan(this.job().request, device) } : {};
+      return device && job ? { plan: this.planner.plan(job.request, device) } : {};
     } catch (error) {
       return { failure: failureOf(error) };
     }
@@ -29,16 +29,16 @@ export class ExportForm {
   readonly failure = linkedSignal(() => this.outcome().failure ?? null);
   readonly starting = signal(false);
 
-  constructor(private readonly job: Signal<NewJob>) {}
+  constructor(private readonly jobs: Signal<readonly NewJob[]>) {}
 
   async start(): Promise<void> {
-    const plan = this.plan();
-    if (!plan || this.starting()) return;
+    const [plan, [job]] = [this.plan(), this.jobs()];
+    if (!plan || !job || this.starting()) return;
     this.starting.set(true);
     this.failure.set(null);
     try {
       await this.planner.requireSpace(plan);
-      await this.navigation.navigateForward(['/progress', await this.queue.add(this.job())], { animated: false });
+      await this.navigation.navigateForward(['/progress', await this.queue.add(job)], { animated: false });
     } catch (error) {
       this.failure.set(failureOf(error));
     } finally {

@@ -29,3 +29,34 @@ export function readUrlSync(source: UrlSource, start: number, end: number): Uint
   if (request.status >= 300) throw unreadable();
   return new Uint8Array(request.response as ArrayBuffer);
 }
+
+/** A stream that nothing refers to can be collected in the middle of a read, which then never ends. */
+const reading = new Set<ReadableStreamBYOBReader>();
+
+/** As `readBytes`, into the memory of `spent` where the browser can: getting new memory costs as much as the read. */
+export async function readBytesInto(
+  source: ByteSource,
+  start: number,
+  spent: ArrayBuffer,
+): Promise<Uint8Array<ArrayBuffer>> {
+  const end = Math.min(start + spent.byteLength, source.size);
+  if (!(source instanceof Blob) || typeof ReadableStreamBYOBReader === 'undefined')
+    return readBytes(source, start, end);
+  const reader = source.slice(start, end).stream().getReader({ mode: 'byob' });
+  reading.add(reader);
+  try {
+    let buffer = spent;
+    for (let filled = 0; filled < end - start;) {
+      const { done, value } = await reader.read(new Uint8Array(buffer, filled));
+      if (done) throw unreadable();
+      buffer = value.buffer;
+      filled += value.length;
+    }
+    await reader.cancel();
+    return new Uint8Array(buffer, 0, end - start);
+  } catch {
+    throw unreadable();
+  } finally {
+    reading.delete(reader);
+  }
+}

@@ -1,13 +1,23 @@
-import { ElementRef, inject, Signal } from '@angular/core';
-import { toSignal } from '@angular/core/rxjs-interop';
-import { fromEvent, map, merge } from 'rxjs';
+import {
+  DestroyRef,
+  effect,
+  EffectCleanupRegisterFn,
+  ElementRef,
+  EnvironmentInjector,
+  inject,
+  signal,
+} from '@angular/core';
 
 /**
- * Whether the page is the one that the user sees. Ionic keeps covered pages alive, and they must not go on decoding.
+ * An effect that runs only while its page is the one that the user sees, and is cleaned up when the page is covered.
+ * Ionic keeps covered pages alive but stops checking them, so a page's own effects would never learn of it.
  * Must be called while a page is made.
  */
-export function onScreen(): Signal<boolean> {
+export function whileOnScreen(action: (onCleanup: EffectCleanupRegisterFn) => void): void {
   const page = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
-  const becomes = (event: string, value: boolean) => fromEvent(page, event).pipe(map(() => value));
-  return toSignal(merge(becomes('ionViewWillEnter', true), becomes('ionViewWillLeave', false)), { initialValue: true });
+  const visible = signal(false);
+  page.addEventListener('ionViewWillEnter', () => visible.set(true));
+  page.addEventListener('ionViewWillLeave', () => visible.set(false));
+  const running = effect((onCleanup) => visible() && action(onCleanup), { injector: inject(EnvironmentInjector) });
+  inject(DestroyRef).onDestroy(() => running.destroy());
 }

@@ -1,4 +1,4 @@
-import { DestroyRef, inject, Injectable, signal } from '@angular/core';
+import { inject, Injectable, signal } from '@angular/core';
 import { animationFrames, fromEvent, takeUntil } from 'rxjs';
 import { clamp } from '../../shared/model/clamp';
 import { Composition } from '../../shared/model/composition';
@@ -8,6 +8,7 @@ import { bySourceId } from '../../shared/planning/plan';
 import { lengthUs, toSamples } from '../../shared/time/time-range';
 import { Engine } from '../engine/engine';
 import { SourcesById } from '../engine/engine-api';
+import { whileOnScreen } from './on-screen';
 import { Speaker, SPEAKER_PCM } from './speaker';
 
 /** Plays a composition, decoding it on demand, so that any format plays. Each screen provides its own. */
@@ -23,7 +24,7 @@ export class Player {
   readonly failure = signal<Failure | null>(null);
 
   constructor() {
-    inject(DestroyRef).onDestroy(() => this.pause());
+    whileOnScreen((onCleanup) => onCleanup(() => this.pause()));
   }
 
   load(composition: Composition, sources: SourcesById): void {

@@ -1,13 +1,13 @@
-import { effect, inject, Signal, signal } from '@angular/core';
+import { inject, Signal, signal } from '@angular/core';
 import { AudioTrack } from '../../shared/model/media-info';
 import { Engine } from '../engine/engine';
 import { Source } from '../engine/engine-api';
+import { whileOnScreen } from './on-screen';
 
 export const WAVEFORM_BARS = 96;
 
 /**
- * A track's loudness, filling in from the left as it is decoded. Decoding stops whenever `subject` is null.
- * Must be called in an injection context.
+ * A track's loudness, filling in from the left as it is decoded. Must be called while a page is made.
  */
 export function waveformOf(subject: () => { source: Source; track: AudioTrack } | null): Signal<readonly number[]> {
   const engine = inject(Engine);
@@ -20,7 +20,7 @@ export function waveformOf(subject: () => { source: Source; track: AudioTrack } 
     if (!stop.aborted) finished = track;
   };
 
-  effect((onCleanup) => {
+  whileOnScreen((onCleanup) => {
     const wanted = subject();
     if (!wanted || wanted.track === finished) return;
     const leaving = new AbortController();

@@ -16,6 +16,11 @@ const UNREADABLE = {
 };
 
 const LIMIT: Record<keyof typeof LIMITS, FailureMessage> = {
+  mergeClips: {
+    title: `Choose 2 to ${LIMITS.mergeClips} clips`,
+    advice: `A merge needs two, and the limit is ${LIMITS.mergeClips}.`,
+  },
+  batchFiles: { title: 'Too many files', advice: `The limit is ${LIMITS.batchFiles} at a time.` },
   sidePx: { title: 'This picture is too large', advice: `The limit is ${LIMITS.sidePx} px a side.` },
   durationUs: { title: 'This is too long', advice: 'The limit is 24 hours.' },
 };
@@ -29,6 +34,8 @@ export function describeFailure(failure: Failure): FailureMessage {
       return LIMIT[failure.limit];
     case 'no-audio':
       return { title: 'No audio in this video', advice: 'Go back and choose one that has sound.' };
+    case 'no-picture':
+      return { title: 'This file has no picture', advice: 'Extract Audio converts files that hold only sound.' };
     case 'no-decoder':
       return {
         title: `This device can't decode ${codecName(failure.codec)}`,

@@ -5,6 +5,7 @@ export type Failure =
   | { readonly code: 'unreadable'; readonly cause: 'empty' | 'not-media' | 'damaged' | 'encrypted' }
   | { readonly code: 'limit'; readonly limit: keyof typeof LIMITS }
   | { readonly code: 'no-audio' }
+  | { readonly code: 'no-picture' }
   | { readonly code: 'no-decoder'; readonly track: 'picture' | 'sound'; readonly codec: string }
   | { readonly code: 'empty-range' }
   | { readonly code: 'no-space'; readonly neededBytes?: number }

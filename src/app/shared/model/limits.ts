@@ -1,6 +1,8 @@
 import { SECOND_US } from '../time/time-range';
 
 export const LIMITS = {
+  mergeClips: 20,
+  batchFiles: 200,
   sidePx: 8192,
   durationUs: 24 * 3600 * SECOND_US,
 } as const;

@@ -5,6 +5,8 @@ export interface Tool {
   readonly slug: string;
   /** Whether it also takes files that have no picture. */
   readonly takesAudioFiles: boolean;
+  /** One file; one, or several for a job each; or the clips of a merge. */
+  readonly takes: 'one' | 'batch' | 'clips';
 }
 
 export const TOOLS = {
@@ -13,6 +15,7 @@ export const TOOLS = {
     purpose: 'MP3, M4A, WAV and more',
     slug: 'extract-audio',
     takesAudioFiles: true,
+    takes: 'batch',
   },
 } as const satisfies Record<string, Tool>;
 

@@ -57,7 +57,7 @@ export class TimeField {
   private readonly field = viewChild.required<ElementRef<HTMLInputElement>>('field');
   protected readonly control = new FormControl('', {
     nonNullable: true,
-    validators: (control) => this.validate(control),
+    validators: (control: AbstractControl<string>) => this.validate(control),
   });
   readonly problem = toSignal(
     this.control.statusChanges.pipe(map(() => this.control.getError('problem') as string | null)),

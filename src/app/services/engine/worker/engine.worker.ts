@@ -4,6 +4,7 @@ import { bytesPerSample } from '../../../shared/planning/plan';
 import { EngineApi, Feed } from '../engine-api';
 import { transferFailures } from '../failure-transfer';
 import { adoptCore, compiledCore } from './ffmpeg/compiled-core';
+import { startSpares } from './ffmpeg/instances';
 import { probe } from './probe/probe';
 import { runPlan } from './run-plan';
 import { decodeSound } from './sound/decode-sound';
@@ -30,8 +31,11 @@ function feed<T>(
 }
 
 const api: EngineApi = {
-  compileCore: compiledCore,
-  adoptCore,
+  async load(core) {
+    if (core) adoptCore(core);
+    await startSpares();
+    return compiledCore();
+  },
   probe,
   async run(plan, sources, path, onProgress) {
     let reportedAt = 0;

@@ -6,3 +6,16 @@ export interface Job {
   /** How much of the step's output is done. Repeating a time tells the watchdog that work goes on. */
   readonly onTime: (us: number) => void;
 }
+
+/** For work done in parts at once: gives each part its own `onTime`, and reports their weighted sum. */
+export function sharedProgress(onTime: Job['onTime']): (weight?: number) => Job['onTime'] {
+  let totalUs = 0;
+  return (weight = 1) => {
+    let partUs = 0;
+    return (us) => {
+      totalUs += (us - partUs) * weight;
+      partUs = us;
+      onTime(totalUs);
+    };
+  };
+}

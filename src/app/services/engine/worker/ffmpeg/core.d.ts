@@ -7,8 +7,17 @@ declare module '@ffmpeg/core' {
     stream_ops: { read: Transfer; write: Transfer };
   }
 
+  export interface FileSystemType {
+    mount(mount: { opts: unknown }): FileNode;
+  }
+
   export interface Core {
-    FS: { writeFile(path: string, data: string): void; lookupPath(path: string): { node: FileNode } };
+    FS: {
+      mkdir(path: string): void;
+      filesystems: Record<string, FileSystemType> & {
+        MEMFS: FileSystemType & { createNode(parent: FileNode, name: string, mode: number, device: 0): FileNode };
+      };
+    };
     exec(...args: string[]): number;
     ffprobe(...args: string[]): number;
     receiveProgress(progress: number, time: bigint): void;

@@ -1,5 +1,6 @@
 import { ByteSource, readUrlSync } from '../../../files/byte-source';
 import { Chunk } from '../../../files/worker/disk-file';
+import { freeBytes } from '../../../files/worker/free-bytes';
 
 const FIRST_READ_BYTES = 2 ** 18;
 const LARGEST_READ_BYTES = 2 ** 23;
@@ -32,7 +33,9 @@ export class InputReader {
         ? new Uint8Array(new FileReaderSync().readAsArrayBuffer(this.source.slice(position, end)))
         : readUrlSync(this.source, position, end);
     const block = { position, data };
-    this.blocks = [block, ...this.blocks.filter((b) => b !== previous)].slice(0, PLACES_KEPT);
+    const kept = [block, ...this.blocks.filter((b) => b !== previous)].slice(0, PLACES_KEPT);
+    for (const old of this.blocks) if (!kept.includes(old)) freeBytes(old.data);
+    this.blocks = kept;
     return block;
   }
 }

@@ -3,13 +3,15 @@ import { Chunk } from '../../../files/worker/disk-file';
 
 export type FfmpegInput = ByteSource | Uint8Array<ArrayBuffer>;
 
-/** ffmpeg sees only these paths, so no file name can steer it. */
-export const inputPath = (position: number): string => `/in${position}`;
-export const OUTPUT_PATH = '/out';
+/** The file system type that our worker adds to the core. Mounted with a `RunSetup`, it holds a run's files. */
+export const RUN_FILE_SYSTEM = 'RUNFS';
+export const RUN_FOLDER = '/run';
 
-/** What an instance needs beyond the stock wrapper's load message. */
+/** ffmpeg sees only these paths, so no file name can steer it. */
+export const inputPath = (position: number): string => `${RUN_FOLDER}/in${position}`;
+export const OUTPUT_PATH = `${RUN_FOLDER}/out`;
+
 export interface RunSetup {
-  readonly core: WebAssembly.Module;
   readonly inputs: readonly FfmpegInput[];
   /** Output that is written in order arrives in chunks of exactly this size, but for the last. */
   readonly chunkBytes: number;

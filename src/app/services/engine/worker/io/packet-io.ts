@@ -1,34 +1,14 @@
-import {
-  CustomSource,
-  Input,
-  InputTrack,
-  MATROSKA,
-  MetadataTags,
-  MP4,
-  MPEG_TS,
-  QTFF,
-  StreamTarget,
-  WEBM,
-} from 'mediabunny';
+import { Input, InputTrack, MATROSKA, MetadataTags, MP4, MPEG_TS, QTFF, StreamTarget, WEBM } from 'mediabunny';
 import { Track } from '../../../../shared/model/media-info';
 import { ByteSource } from '../../../files/byte-source';
 import { ChunkWriter } from '../../../files/worker/disk-file';
-import { ReadAhead } from './read-ahead';
+import { PacketSource } from './packet-source';
 
 /** Only formats with a sure signature: given all of them, Mediabunny can take an MPG for an MP3. */
 const FORMATS = [MP4, QTFF, MATROSKA, WEBM, MPEG_TS];
 
-export function openInput(source: ByteSource): Input {
-  const reader = new ReadAhead(source);
-  return new Input({
-    formats: FORMATS,
-    source: new CustomSource({
-      getSize: () => source.size,
-      read: (start, end) => reader.read(start, end),
-      prefetchProfile: 'fileSystem',
-    }),
-  });
-}
+export const openInput = (source: ByteSource): Input =>
+  new Input({ formats: FORMATS, source: new PacketSource(source) });
 
 export async function findTrack(input: Input, track: Track): Promise<InputTrack> {
   const found = (await input.getTracks()).find(({ id }) => id === track.packets?.trackId);

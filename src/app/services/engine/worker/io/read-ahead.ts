@@ -1,46 +1,76 @@
-import { ByteSource, readBytes } from '../../../files/byte-source';
-import { concatBytes } from './concat-bytes';
+import { ByteSource, readBytes, readBytesInto } from '../../../files/byte-source';
+import { freeBytes } from '../../../files/worker/free-bytes';
 
-const BLOCK_BYTES = 2 * 2 ** 20;
-const BLOCKS_AHEAD = 4;
+const BLOCK_BYTES = 4 * 2 ** 20;
+const BLOCKS_AHEAD = 3;
 /** Enough for picture and sound to be read at two distant places. */
-const BLOCKS_KEPT = 2 * BLOCKS_AHEAD + 4;
+const BLOCKS_KEPT = 2 * (BLOCKS_AHEAD + 2);
 
-/** Reads a file in blocks, and keeps several reads in flight while the reader moves forward: one at a time is slow. */
+interface Block {
+  bytes: Uint8Array<ArrayBuffer> | null;
+  readonly loaded: Promise<unknown>;
+}
+
+/**
+ * Reads a file in blocks, and keeps several reads in flight while the reader moves forward, since one at a time is
+ * slow. The blocks' memory is used again and again, so the reader gets copies.
+ */
 export class ReadAhead {
-  private readonly blocks = new Map<number, Promise<Uint8Array<ArrayBuffer>>>();
+  /** From least to most recently used. */
+  private readonly blocks = new Map<number, Block>();
+  private current = -1;
 
   constructor(private readonly source: ByteSource) {}
 
-  async read(start: number, end: number): Promise<Uint8Array<ArrayBuffer>> {
+  read(start: number, end: number): Uint8Array | Promise<Uint8Array> {
     const first = Math.floor(start / BLOCK_BYTES);
     const last = Math.floor((end - 1) / BLOCK_BYTES);
-    if (last - first > BLOCKS_AHEAD) return readBytes(this.source, start, end);
-
-    const parts = [];
-    const movingForward = this.blocks.has(first - 1);
-    for (let index = first; index <= last; index++) parts.push(this.block(index));
-    for (let index = last + 1; movingForward && index <= last + BLOCKS_AHEAD; index++) {
-      if (index * BLOCK_BYTES < this.source.size) void this.block(index);
+    // A lone look at a header isn't worth a whole block.
+    const near = this.blocks.has(first) || this.blocks.has(first - 1) || first === this.current;
+    if (!near || last - first > 1) {
+      this.current = first;
+      return readBytes(this.source, start, end);
     }
+    if (last !== this.current || !this.blocks.has(first) || !this.blocks.has(last)) this.moveTo(first, last);
 
-    const pieces = (await Promise.all(parts)).map((block, offset) => {
-      const blockStart = (first + offset) * BLOCK_BYTES;
-      return block.subarray(Math.max(0, start - blockStart), end - blockStart);
-    });
-    return concatBytes(pieces);
+    const [head, tail] = [this.blocks.get(first), this.blocks.get(last)];
+    if (!head?.bytes || !tail?.bytes)
+      return Promise.all([head?.loaded, tail?.loaded]).then(() => this.read(start, end));
+    const offset = start - first * BLOCK_BYTES;
+    if (first === last) return head.bytes.slice(offset, offset + end - start);
+    const bytes = new Uint8Array(end - start);
+    bytes.set(head.bytes.subarray(offset));
+    bytes.set(tail.bytes.subarray(0, end - last * BLOCK_BYTES), BLOCK_BYTES - offset);
+    return bytes;
   }
 
-  private block(index: number): Promise<Uint8Array<ArrayBuffer>> {
-    let block = this.blocks.get(index);
-    if (!block) {
-      block = readBytes(this.source, index * BLOCK_BYTES, (index + 1) * BLOCK_BYTES);
-      block.catch(() => undefined); // Whoever needs this block gets its error.
+  close(): void {
+    for (const { bytes } of this.blocks.values()) if (bytes) freeBytes(bytes);
+    this.blocks.clear();
+  }
+
+  private moveTo(first: number, last: number): void {
+    const ahead = this.blocks.has(last - 1) ? BLOCKS_AHEAD : 0;
+    for (let index = first; index <= last + ahead && index * BLOCK_BYTES < this.source.size; index++) {
+      const block = this.blocks.get(index) ?? this.load(index);
+      this.blocks.delete(index);
+      this.blocks.set(index, block);
     }
-    this.blocks.delete(index);
-    this.blocks.set(index, block);
-    const [oldest] = this.blocks.keys();
-    if (oldest !== undefined && this.blocks.size > BLOCKS_KEPT) this.blocks.delete(oldest);
+    this.current = last;
+  }
+
+  private load(index: number): Block {
+    const reading = readBytesInto(this.source, index * BLOCK_BYTES, this.takeOldest() ?? new ArrayBuffer(BLOCK_BYTES));
+    const block: Block = { bytes: null, loaded: reading.then((bytes) => (block.bytes = bytes)) };
+    block.loaded.catch(() => undefined); // Whoever needs this block gets its error.
     return block;
+  }
+
+  private takeOldest(): ArrayBuffer | null {
+    const [oldest] = this.blocks;
+    if (!oldest || this.blocks.size < BLOCKS_KEPT) return null;
+    const [index, { bytes }] = oldest;
+    this.blocks.delete(index);
+    return bytes?.buffer.byteLength === BLOCK_BYTES ? bytes.buffer : null;
   }
 }

@@ -8,6 +8,7 @@ export type TrackEnds = Map<number, number>;
 
 /** Later than any timestamp, so that seeking there lands on the last key frame. */
 const FAR_FUTURE_S = 1_000_000;
+const LONGEST_PACKET_US = 3600 * SECOND_US;
 
 async function scan(source: ByteSource, interval: string): Promise<TrackEnds> {
   const ends: TrackEnds = new Map();
@@ -17,8 +18,12 @@ async function scan(source: ByteSource, interval: string): Promise<TrackEnds> {
       const before = ends.get(packet.stream_index);
       // A packet with no timestamp follows the one before it.
       const startUs = packetTimeUs(packet) ?? before;
-      if (startUs === undefined || discarded) continue;
-      ends.set(packet.stream_index, Math.max(before ?? -Infinity, startUs + (timeUs(packet.duration_time) ?? 0)));
+      // Some bare streams have no timestamps of their own, and count on from the time that was asked for.
+      if (startUs === undefined || discarded || startUs > (FAR_FUTURE_S / 2) * SECOND_US) continue;
+      // The last packet of an Ogg file can come out with a length that has wrapped around.
+      const durationUs = timeUs(packet.duration_time) ?? 0;
+      const endUs = startUs + (durationUs < LONGEST_PACKET_US ? durationUs : 0);
+      ends.set(packet.stream_index, Math.max(before ?? -Infinity, endUs));
     }
   }
   return ends;

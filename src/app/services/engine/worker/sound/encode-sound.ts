@@ -9,13 +9,13 @@ import {
 } from 'mediabunny';
 import { FailureError } from '../../../../shared/model/failure';
 import { bytesPerSample, SoundEncoding } from '../../../../shared/planning/plan';
-import { toMicroseconds, toSamples } from '../../../../shared/time/time-range';
+import { toSamples } from '../../../../shared/time/time-range';
 import { metadataArgs } from '../ffmpeg/arguments';
 import { inputPath } from '../ffmpeg/protocol';
 import { ffmpegToBytes, ffmpegToFile } from '../ffmpeg/run-ffmpeg';
 import { writeFile } from '../../../files/worker/disk-file';
 import { diskTarget, packetTags } from '../io/packet-io';
-import { Job } from '../job';
+import { Job, sharedProgress } from '../job';
 import { AUDIO_MUXERS } from './audio-muxers';
 import { decodeSound, pieceRun, rawPcmArgs } from './decode-sound';
 import { ENCODERS } from './encoders';
@@ -35,17 +35,16 @@ export function encodeSound(encoding: SoundEncoding, file: SoundFile, job: Job):
   if (!spliced || !muxer) return encodeInOneRun(encoding, file, job);
 
   const { pcm, workers } = encoding;
-  let doneUs = 0;
-  const stillWorking = () => job.onTime(doneUs);
+  const newPart = sharedProgress(job.onTime);
   let decoderConfig: AudioDecoderConfig | undefined;
-  const blocks = decodeSound(encoding.pieces, pcm, job.sources, { blockSamples: 2 ** 16, onTime: stillWorking });
+  const blocks = decodeSound(encoding.pieces, pcm, job.sources, { blockSamples: 2 ** 16, onTime: newPart(0) });
   const sizing = {
     sampleBytes: bytesPerSample(pcm),
     expectedSamples: toSamples(encoding.durationUs, pcm.sampleRate),
     workers,
   };
   const batches = spliceStretches(blocks, spliced.splicer, sizing, async (stretch) => {
-    const { packets, config } = await encodeStretch(stretch, encoding, stillWorking);
+    const { packets, config } = await encodeStretch(stretch, encoding, newPart());
     decoderConfig ??= config;
     return spliced.splicer.place(packets, stretch.firstSample, config.description as Uint8Array);
   });
@@ -64,7 +63,6 @@ export function encodeSound(encoding: SoundEncoding, file: SoundFile, job: Job):
         });
         endSample = start + length;
       }
-      job.onTime((doneUs = toMicroseconds(endSample / pcm.sampleRate)));
     }
     if (endSample <= 0) throw new FailureError({ code: 'unreadable', cause: 'damaged' });
     await output.finalize();
@@ -73,11 +71,11 @@ export function encodeSound(encoding: SoundEncoding, file: SoundFile, job: Job):
   });
 }
 
-async function encodeStretch(stretch: Stretch, encoding: SoundEncoding, onTime: () => void) {
+async function encodeStretch(stretch: Stretch, encoding: SoundEncoding, onTime: Job['onTime']) {
   const { pcm } = encoding;
   const source = [...rawPcmArgs(pcm), '-ar', String(pcm.sampleRate), '-ch_layout', pcm.layout, '-i', inputPath(0)];
   const args = [...source, ...ENCODERS[encoding.codec].args(encoding), '-f', 'matroska'];
-  const bytes = await ffmpegToBytes({ args, inputs: [stretch.pcm], onTime });
+  const bytes = await ffmpegToBytes({ args, inputs: [stretch.pcm], repeated: true, onTime });
 
   using input = new Input({ formats: [MATROSKA], source: new BufferSource(bytes) });
   const [track] = await input.getAudioTracks();

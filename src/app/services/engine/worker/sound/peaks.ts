@@ -1,6 +1,7 @@
 import { AudioTrack } from '../../../../shared/model/media-info';
 import { PcmFormat } from '../../../../shared/planning/plan';
 import { toSamples } from '../../../../shared/time/time-range';
+import { freeBytes } from '../../../files/worker/free-bytes';
 import { Source } from '../../engine-api';
 import { decodeSound } from './decode-sound';
 
@@ -32,6 +33,7 @@ export async function* peaks(
       levels.push(Math.sqrt(squares / stretch) / 2 ** 15);
       squares = 0;
     }
+    freeBytes(block);
     if (performance.now() - reportedAt < REPORT_MS) continue;
     yield levels.slice(0, count);
     reportedAt = performance.now();

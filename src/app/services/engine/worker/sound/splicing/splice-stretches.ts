@@ -1,4 +1,5 @@
 import { pMapIterable } from 'p-map';
+import { freeBytes } from '../../../../files/worker/free-bytes';
 import { concatBytes } from '../../io/concat-bytes';
 import { findSeam, Frame, Splicer } from './splicer';
 import { cutStretches, Stretch, StretchSizing } from './stretches';
@@ -36,6 +37,7 @@ export async function* spliceStretches(
     }
     if (seam) {
       yield earlier.frames.slice(firstUnsent, seam.earlierIndex);
+      freeBytes(earlier.pcm);
       [earlier, firstUnsent] = [later, seam.laterIndex];
     } else {
       // With no seam, one encoder takes both stretches.

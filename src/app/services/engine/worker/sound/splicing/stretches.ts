@@ -1,4 +1,5 @@
 import { clamp } from '../../../../../shared/model/clamp';
+import { freeBytes } from '../../../../files/worker/free-bytes';
 import { concatBytes } from '../../io/concat-bytes';
 import { Splicer } from './splicer';
 
@@ -16,7 +17,7 @@ export interface StretchSizing {
 
 /** Each stretch costs an instance and an overlap, and each in flight costs memory. */
 const FEWEST_SAMPLES = 2 ** 18;
-const MOST_BYTES = 12 * 2 ** 20;
+const MOST_BYTES = 8 * 2 ** 20;
 
 /** Stretches start short, so that every core soon has work, and end short, so that all finish together. */
 function ownSamples(
@@ -44,8 +45,9 @@ export async function* cutStretches(
     const stretchBytes = (own + overlapSteps * gridSamples) * sizing.sampleBytes;
     if (heldBytes <= stretchBytes) continue;
     const all = concatBytes(held);
-    yield { firstSample, pcm: all.subarray(0, stretchBytes) };
+    if (held.length > 1) held.forEach(freeBytes);
     held = [all.slice(own * sizing.sampleBytes)];
+    yield { firstSample, pcm: all.subarray(0, stretchBytes) };
     heldBytes -= own * sizing.sampleBytes;
     firstSample += own;
     index++;

@@ -1,0 +1,42 @@
+import { FFmpeg } from '@ffmpeg/ffmpeg';
+import { compiledCore } from './compiled-core';
+
+export interface Instance {
+  readonly ffmpeg: FFmpeg;
+  readonly runs: number;
+}
+
+/** An instance takes some 30 ms to start, which a short job would spend several times over. */
+const SPARES = 2;
+/** Each command leaks a little of the core's stack. */
+const MOST_RUNS = 16;
+
+const spares: Promise<FFmpeg>[] = [];
+const used = new Map<string, Instance[]>();
+
+async function load(): Promise<FFmpeg> {
+  const url = new URL('ffmpeg.worker.js', location.href).href;
+  const config = { classWorkerURL: url, coreURL: url, core: await compiledCore() };
+  const ffmpeg = new FFmpeg();
+  await ffmpeg.load(config);
+  return ffmpeg;
+}
+
+export async function startSpares(): Promise<void> {
+  await compiledCore();
+  while (spares.length < SPARES) spares.push(load());
+}
+
+/** The core keeps options from one command to the next, so a used instance is only good for the same `command`. */
+export async function takeInstance(command: string): Promise<Instance> {
+  const instance = used.get(command)?.pop();
+  if (instance) return instance;
+  const ffmpeg = await (spares.shift() ?? load());
+  void startSpares();
+  return { ffmpeg, runs: 0 };
+}
+
+export function keepInstance(command: string, { ffmpeg, runs }: Instance): void {
+  if (runs + 1 < MOST_RUNS) used.set(command, [...(used.get(command) ?? []), { ffmpeg, runs: runs + 1 }]);
+  else ffmpeg.terminate();
+}
