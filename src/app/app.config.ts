@@ -10,6 +10,7 @@ import { IonicRouteStrategy, provideIonicAngular } from '@ionic/angular';
 import { Drivers } from '@ionic/storage';
 import { IonicStorageModule } from '@ionic/storage-angular';
 import { routes } from './app.routes';
+import { Lifecycle } from './services/device/lifecycle';
 import { Recovery } from './services/export/recovery';
 import { Library } from './services/library/library';
 
@@ -22,6 +23,7 @@ export const appConfig: ApplicationConfig = {
     provideRouter(routes, withHashLocation(), withComponentInputBinding()),
     importProvidersFrom(IonicStorageModule.forRoot({ name: 'library', driverOrder: [Drivers.IndexedDB] })),
     provideAppInitializer(async () => {
+      inject(Lifecycle).start();
       const recovery = inject(Recovery);
       await inject(Library).load();
       recovery.run().catch(console.error);

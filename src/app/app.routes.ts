@@ -1,4 +1,5 @@
 import { Routes } from '@angular/router';
+import { fileOffered } from './guards/file-offered.guard';
 import { recordExists } from './guards/record-exists.guard';
 import { sourcesReady } from './guards/sources-ready.guard';
 import { ExportsTab } from './pages/home/exports-tab';
@@ -32,6 +33,11 @@ export const routes: Routes = [
     path: 'result/:id',
     canActivate: [recordExists('outputs', '/home/exports')],
     loadComponent: () => import('./pages/result/result-page').then((m) => m.ResultPage),
+  },
+  {
+    path: 'open-with',
+    canActivate: [fileOffered],
+    loadComponent: () => import('./pages/open-with/open-with-page').then((m) => m.OpenWithPage),
   },
   { path: '**', redirectTo: 'home/tools' },
 ];

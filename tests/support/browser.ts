@@ -5,5 +5,10 @@ export const PHONE = { viewport: { width: 390, height: 844 }, reducedMotion: 're
 
 /** With a profile on disk, as users have: a private window keeps the app's files in memory. */
 export function launch(profile, options = {}) {
-  return chromium.launchPersistentContext(profile, { executablePath: findChromium(), ...PHONE, ...options });
+  return chromium.launchPersistentContext(profile, {
+    executablePath: findChromium(),
+    serviceWorkers: 'block',
+    ...PHONE,
+    ...options,
+  });
 }

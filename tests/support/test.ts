@@ -20,10 +20,15 @@ export const test = base.extend({
   webCodecs: [true, { option: true }],
   browserOptions: [{}, { option: true }],
   expectFallback: [false, { option: true }],
+  device: [null, { option: true }],
 
-  app: async ({ webCodecs, browserOptions, expectFallback }, use, testInfo) => {
+  app: async ({ webCodecs, browserOptions, expectFallback, device }, use, testInfo) => {
     const app = new App(null, '', testInfo.outputPath());
-    app.server = await serve('www', (url) => (webCodecs ? '' : REMOVE_WEBCODECS) + (app.workerPrelude?.(url) ?? ''));
+    app.server = await serve(
+      'www',
+      (url) => (webCodecs ? '' : REMOVE_WEBCODECS) + (app.workerPrelude?.(url) ?? ''),
+      device,
+    );
     app.url = app.server.url;
     const profile = testInfo.outputPath('profile');
     const problems = [];
@@ -44,6 +49,7 @@ export const test = base.extend({
         const url = new URL(request.url());
         if (url.protocol !== 'data:' && url.origin !== new URL(app.url).origin) problems.push(`Request to ${url}`);
       });
+      await device?.attach(context);
       [app.page] = context.pages();
       await app.home();
     };

@@ -32,3 +32,7 @@ h2 {
 ion-toggle {
   min-height: var(--target);
 }
+
+app-notice .key {
+  margin-block: 8px 2px;
+}

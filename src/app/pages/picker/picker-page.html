@@ -2,7 +2,11 @@
 <ion-content>
   <div class="column">
     @for (refusal of refusals(); track $index) {
-      <app-notice [failure]="refusal.failure" [subject]="refusal.name" />
+      <app-notice [failure]="refusal.failure" [subject]="refusal.name">
+        @if (refusal.failure.code === 'denied') {
+          <button class="key" data-testid="open-settings" (click)="photos?.openSettings()">Open Settings</button>
+        }
+      </app-notice>
     }
     @if (held()[0]; as clip) {
       <app-notice
@@ -12,7 +16,11 @@
       >
     }
     <div class="window" aria-live="polite">
-      @if (reading(); as name) {
+      @if (prepared() !== null) {
+        <ion-spinner name="lines-sharp" aria-hidden="true" />
+        <h2>Preparing…</h2>
+        <p class="counter" aria-live="off" data-testid="prepared">{{ prepared() | percent }}</p>
+      } @else if (reading(); as name) {
         <ion-spinner name="lines-sharp" aria-hidden="true" />
         <h2>Reading</h2>
         <p class="file-name">{{ name }}</p>
@@ -32,12 +40,16 @@
   @if (tool().takes === 'batch') {
     <ion-toggle data-testid="select-several" justify="space-between" [formControl]="several">Select several</ion-toggle>
   }
-  <div class="keys">
-    <button class="key main" data-testid="pick-photos" [disabled]="!!reading()" (click)="pick('photos')">
-      <ion-icon [icon]="icons.imagesSharp" aria-hidden="true" /> Photos
-    </button>
-    <button class="key main" data-testid="pick-files" [disabled]="!!reading()" (click)="pick('files')">
-      <ion-icon [icon]="icons.folderOpenSharp" aria-hidden="true" /> Files
-    </button>
-  </div>
+  @if (prepared() !== null) {
+    <button class="key" data-testid="cancel" (click)="preparing.abort()">Cancel</button>
+  } @else {
+    <div class="keys">
+      <button class="key main" data-testid="pick-photos" [disabled]="!!reading()" (click)="pick('photos')">
+        <ion-icon [icon]="icons.imagesSharp" aria-hidden="true" /> Photos
+      </button>
+      <button class="key main" data-testid="pick-files" [disabled]="!!reading()" (click)="pick('files')">
+        <ion-icon [icon]="icons.folderOpenSharp" aria-hidden="true" /> Files
+      </button>
+    </div>
+  }
 </app-action-bar>

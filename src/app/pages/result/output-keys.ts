@@ -1,6 +1,7 @@
-import { Component, inject, input, output } from '@angular/core';
+import { Component, computed, inject, input, output } from '@angular/core';
 import { IonIcon } from '@ionic/angular';
-import { downloadSharp, shareSocialSharp, trashSharp } from 'ionicons/icons';
+import { downloadSharp, imagesSharp, shareSocialSharp, trashSharp } from 'ionicons/icons';
+import { PhotoSaver } from '../../services/device/photo-saver';
 import { OutputActions } from '../../services/export/output-actions';
 import { OutputFile } from '../../shared/model/records';
 import { ActionBar } from '../../shared/ui/action-bar';
@@ -20,6 +21,12 @@ import { ActionBar } from '../../shared/ui/action-bar';
           <ion-icon [icon]="icons.trashSharp" aria-hidden="true" /> Delete
         </button>
       </div>
+      @if (fitsPhotos()) {
+        <button class="key" data-testid="save-to-photos" (click)="photos.save(file())">
+          <ion-icon [icon]="icons.imagesSharp" aria-hidden="true" />
+          {{ file().savedToPhotos ? 'Save to Photos again' : 'Save to Photos' }}
+        </button>
+      }
       <button class="key main" data-testid="save-to-files" (click)="actions.saveToFiles([file()])">
         <ion-icon [icon]="icons.downloadSharp" aria-hidden="true" /> Save to Files
       </button>
@@ -29,7 +36,9 @@ import { ActionBar } from '../../shared/ui/action-bar';
 })
 export class OutputKeys {
   protected readonly actions = inject(OutputActions);
+  protected readonly photos = inject(PhotoSaver);
   readonly file = input.required<OutputFile>();
   readonly deleted = output();
-  protected readonly icons = { downloadSharp, shareSocialSharp, trashSharp };
+  protected readonly fitsPhotos = computed(() => this.photos.takes(this.file()));
+  protected readonly icons = { downloadSharp, imagesSharp, shareSocialSharp, trashSharp };
 }

@@ -1,12 +1,15 @@
 import { inject, Injectable } from '@angular/core';
-import { AlertController, ToastController } from '@ionic/angular';
+import { AlertController, LoadingController, ToastController } from '@ionic/angular';
 import { failureOf } from '../../shared/model/failure';
 import { describeFailure } from '../../shared/model/failure-message';
+
+const NOTICEABLE_MS = 400;
 
 /** Toasts and questions. Ionic shows their text as text, never as markup. */
 @Injectable({ providedIn: 'root' })
 export class Prompts {
   private readonly alerts = inject(AlertController);
+  private readonly loaders = inject(LoadingController);
   private readonly toasts = inject(ToastController);
 
   async tell(message: string, header?: string): Promise<void> {
@@ -33,6 +36,13 @@ export class Prompts {
     }
   }
 
+  /** Covers the screen with `message` if `work` takes long enough to be noticed. */
+  async showWhile<T>(message: string, work: Promise<T>): Promise<T> {
+    const ended = Promise.allSettled([work]);
+    const timer = setTimeout(() => void this.cover(message, ended), NOTICEABLE_MS);
+    return work.finally(() => clearTimeout(timer));
+  }
+
   /** Asks before something that can't be undone. */
   async confirm(header: string, message: string, action: string, refusal = 'Cancel'): Promise<boolean> {
     const buttons = [
@@ -42,5 +52,12 @@ export class Prompts {
     const alert = await this.alerts.create({ header, message, buttons });
     await alert.present();
     return (await alert.onWillDismiss()).role === 'destructive';
+  }
+
+  private async cover(message: string, until: Promise<unknown>): Promise<void> {
+    const loader = await this.loaders.create({ message, spinner: 'lines-sharp' });
+    await loader.present();
+    await until;
+    await loader.dismiss();
   }
 }

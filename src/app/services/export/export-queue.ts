@@ -3,6 +3,7 @@ import { concatMap, Subject } from 'rxjs';
 import { sourceIdsOf } from '../../shared/model/composition';
 import { failureOf } from '../../shared/model/failure';
 import { ExportJob } from '../../shared/model/records';
+import { Lifecycle } from '../device/lifecycle';
 import { markAllInUse, Release } from '../files/locks';
 import { Library } from '../library/library';
 import { JobRunner } from './job-runner';
@@ -25,6 +26,7 @@ const now = () => new Date().toISOString();
 @Injectable({ providedIn: 'root' })
 export class ExportQueue {
   private readonly jobs = inject(Library).jobs;
+  private readonly lifecycle = inject(Lifecycle);
   private readonly runner = inject(JobRunner);
   private readonly entries = new Map<string, Entry>();
   private readonly waiting$ = new Subject<Entry>();
@@ -86,7 +88,9 @@ export class ExportQueue {
     } catch (error) {
       await this.finish(
         entry,
-        cancellation.signal.aborted ? { status: 'cancelled' } : { status: 'failed', failure: failureOf(error) },
+        cancellation.signal.aborted
+          ? { status: 'cancelled' }
+          : { status: 'failed', failure: this.lifecycle.explain(id, failureOf(error)) },
       );
     }
   }

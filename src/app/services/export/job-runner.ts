@@ -58,15 +58,19 @@ export class JobRunner {
       const media = await this.engine.run(plan, sources, path, report, stop.signal);
       const detail = findMismatch(plan.expected, media);
       if (detail) throw new FailureError({ code: 'wrong-output', detail });
-      await this.outputs.add(path, {
-        id: job.id,
-        stem: job.name,
-        kind: plan.kind,
-        format: plan.fileType.extension,
-        mimeType: plan.fileType.mimeType,
-        media,
-        sourceCutShort: Object.values(sources).some((source) => source.media.cutShort),
-      });
+      await this.outputs.add(
+        path,
+        {
+          id: job.id,
+          stem: job.name,
+          kind: plan.kind,
+          format: plan.fileType.extension,
+          mimeType: plan.fileType.mimeType,
+          media,
+          sourceCutShort: Object.values(sources).some((source) => source.media.cutShort),
+        },
+        signal,
+      );
     } finally {
       watchdog.stop();
       signal.removeEventListener('abort', cancel);

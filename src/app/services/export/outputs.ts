@@ -18,7 +18,7 @@ export class Outputs {
   private readonly library = inject(Library);
   private readonly workspace = inject(Workspace);
 
-  async add(scratchPath: string, { stem, ...output }: NewOutput): Promise<void> {
+  async add(scratchPath: string, { stem, ...output }: NewOutput, signal: AbortSignal): Promise<void> {
     const uri = outputUri(output.id);
     const name = freeName(
       stem,
@@ -26,7 +26,7 @@ export class Outputs {
       this.library.outputs.all().map((other) => other.name),
     );
     try {
-      await this.workspace.commit(scratchPath, uri);
+      await this.workspace.commit(scratchPath, uri, signal);
       await this.library.outputs.put({
         ...output,
         name,

@@ -29,7 +29,7 @@ export class Planner {
   }
 
   async requireSpace(plan: Plan): Promise<void> {
-    const neededBytes = spaceNeeded(plan);
+    const neededBytes = Math.max(spaceNeeded(plan), this.workspace.copiesOnCommit ? 2 * plan.expected.sizeBytes : 0);
     if (neededBytes > (await this.workspace.freeBytes())) throw new FailureError({ code: 'no-space', neededBytes });
   }
 }

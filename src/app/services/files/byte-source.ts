@@ -8,12 +8,13 @@ export interface UrlSource {
 export type ByteSource = Blob | UrlSource;
 
 const rangeOf = (start: number, end: number) => `bytes=${start}-${end - 1}`;
-const unreadable = () => new DOMException('The file could not be read.', 'NotReadableError');
+export const unreadable = () => new DOMException('The file could not be read.', 'NotReadableError');
 
 /** The bytes from `start` up to `end` or the end of the file. */
 export async function readBytes(source: ByteSource, start: number, end: number): Promise<Uint8Array<ArrayBuffer>> {
   const last = Math.min(end, source.size);
   if (source instanceof Blob) return new Uint8Array(await source.slice(start, last).arrayBuffer());
+  if (last <= start) return new Uint8Array(); // iOS doesn't check a range, and crashes on one that runs backwards.
   const response = await fetch(source.url, { headers: { Range: rangeOf(start, last) } }).catch(() => null);
   if (!response?.ok) throw unreadable();
   return new Uint8Array(await response.arrayBuffer());
@@ -21,6 +22,7 @@ export async function readBytes(source: ByteSource, start: number, end: number):
 
 /** `readBytes` for an address, in a worker that can't wait. */
 export function readUrlSync(source: UrlSource, start: number, end: number): Uint8Array<ArrayBuffer> {
+  if (Math.min(end, source.size) <= start) return new Uint8Array();
   const request = new XMLHttpRequest();
   request.open('GET', source.url, false);
   request.responseType = 'arraybuffer';

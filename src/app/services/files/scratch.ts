@@ -8,8 +8,10 @@ const ROOT = 'scratch';
 export const scratchFolder = (jobId: string): string => `${ROOT}/${jobId}`;
 
 /** A stopped worker takes a moment to let go of its files. */
-export const clearScratch = (jobId: string): Promise<void> =>
-  pRetry(() => removeAt(scratchFolder(jobId)), { retries: 100, factor: 1, minTimeout: 40 });
+export const removeWhenFree = (path: string): Promise<void> =>
+  pRetry(() => removeAt(path), { retries: 100, factor: 1, minTimeout: 40 });
+
+export const clearScratch = (jobId: string): Promise<void> => removeWhenFree(scratchFolder(jobId));
 
 /** Removes what jobs that no longer run have left behind. */
 export async function sweepScratch(): Promise<void> {

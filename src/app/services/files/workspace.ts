@@ -13,6 +13,9 @@ interface MovableHandle extends FileSystemFileHandle {
 /** Where the app keeps files: the copies of sources, and the outputs. A `uri` is a relative path in it. */
 @Injectable({ providedIn: 'root' })
 export class Workspace {
+  /** Whether an output takes its room twice while it is committed. */
+  readonly copiesOnCommit: boolean = false;
+
   open(uri: string): Promise<ByteSource> {
     return fileAt(uri);
   }
@@ -28,6 +31,7 @@ export class Workspace {
   }
 
   /** Takes over a finished file from scratch space. It appears at `uri` whole, or not at all. */
+  commit(scratchPath: string, uri: string, signal?: AbortSignal): Promise<void>;
   async commit(scratchPath: string, uri: string): Promise<void> {
     const [folder, name] = splitPath(uri);
     await ((await fileHandleAt(scratchPath)) as MovableHandle).move(await folderAt(folder), name);

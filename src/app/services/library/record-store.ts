@@ -11,6 +11,12 @@ export interface StoredRecord {
 
 const keyOf = (kind: string, id: string) => `${kind}/${id}`;
 
+export const stamp = (kind: string, record: StoredRecord['record']): StoredRecord => ({
+  version: FORMAT_VERSION,
+  kind,
+  record,
+});
+
 /** A record of a later release is left as it is, for that release to find again. */
 const isReadable = (stored: StoredRecord | null): stored is StoredRecord => stored?.version === FORMAT_VERSION;
 
@@ -36,13 +42,16 @@ export class RecordStore {
   }
 
   async write(kind: string, record: StoredRecord['record']): Promise<void> {
-    const stored: StoredRecord = { version: FORMAT_VERSION, kind, record };
-    await (await this.storage).set(keyOf(kind, record.id), stored);
+    await this.keep(stamp(kind, record));
     this.tabs.postMessage({ kind, id: record.id });
   }
 
   async remove(kind: string, id: string): Promise<void> {
     await (await this.storage).remove(keyOf(kind, id));
     this.tabs.postMessage({ kind, id });
+  }
+
+  protected async keep(stored: StoredRecord): Promise<void> {
+    await (await this.storage).set(keyOf(stored.kind, stored.record.id), stored);
   }
 }

@@ -59,6 +59,13 @@ export function describeFailure(failure: Failure): FailureMessage {
         title: "Couldn't save",
         advice: "The device's storage refused the change. Free some space and try again.",
       };
+    case 'denied':
+      return {
+        title: 'No access to Photos',
+        advice: `Allow it in Settings, or ${failure.access === 'read' ? 'choose from Files' : 'use Save to Files'}.`,
+      };
+    case 'device':
+      return { title: "The phone couldn't do that", advice: `Try again. (${failure.detail})` };
     case 'wrong-output':
       return {
         title: "The result wasn't right, so it was discarded",

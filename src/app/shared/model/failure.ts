@@ -13,6 +13,8 @@ export type Failure =
   | { readonly code: 'interrupted' }
   | { readonly code: 'stalled' }
   | { readonly code: 'not-saved' }
+  | { readonly code: 'denied'; readonly access: 'read' | 'add' }
+  | { readonly code: 'device'; readonly detail: string }
   | { readonly code: 'wrong-output'; readonly detail: string }
   | { readonly code: 'engine'; readonly detail: string };
 

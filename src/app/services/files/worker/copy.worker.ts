@@ -1,6 +1,6 @@
 import { expose } from 'comlink';
 import { transferFailures } from '../../engine/failure-transfer';
-import { readBytes } from '../byte-source';
+import { readBytes, unreadable } from '../byte-source';
 import { CopyApi } from '../copy-api';
 import { writeFile } from './disk-file';
 import { freeBytes } from './free-bytes';
@@ -17,6 +17,23 @@ const api: CopyApi = {
         freeBytes(data);
       }
     });
+  },
+
+  async stream(source, path, onProgress) {
+    const response = await fetch(source.url).catch(() => null);
+    if (!response?.ok || !response.body) throw unreadable();
+    const reader = response.body.getReader({ mode: 'byob' });
+    const file = await writeFile(path, async (write) => {
+      for (let position = 0, buffer = new ArrayBuffer(BLOCK_BYTES); ;) {
+        const { done, value: data } = await reader.read(new Uint8Array(buffer));
+        if (done) return;
+        write({ position, data });
+        if ((position % BLOCK_BYTES) + data.length >= BLOCK_BYTES) onProgress(position);
+        position += data.length;
+        buffer = data.buffer;
+      }
+    });
+    if (file.size < source.size) throw unreadable();
   },
 };
 
