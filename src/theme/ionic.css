@@ -114,3 +114,10 @@ ion-alert .alert-message {
   color: var(--ink-soft) !important;
   overflow-wrap: anywhere;
 }
+
+ion-loading.ios,
+ion-loading.md {
+  --background: var(--key);
+  --spinner-color: var(--signal-ink);
+  color: var(--ink);
+}

@@ -44,11 +44,11 @@ test('the browser can install the app', async ({ app }) => {
 
 // In a browser of its own, since the `app` fixture fails a test on the very attempts that this one makes.
 // eslint-disable-next-line no-empty-pattern -- Playwright reads the pattern
-test('the page can reach no other origin, and runs no inline script', async ({}, testInfo) => {
+test('the page and its workers can reach no other origin, and no inline script runs', async ({}, testInfo) => {
   const heard = [];
   const own = await serve('www');
   const other = await serve('www', undefined, { answer: (request) => void heard.push(request.url) });
-  const context = await launch(testInfo.outputPath('profile'));
+  const context = await launch(testInfo.outputPath('profile'), { serviceWorkers: 'allow' });
   try {
     const [page] = context.pages();
     await page.goto(own.url);
@@ -65,6 +65,15 @@ test('the page can reach no other origin, and runs no inline script', async ({},
       .poll(() => page.evaluate(() => [...window.refused].sort()))
       .toEqual(['connect-src', 'frame-src', 'img-src', 'media-src', 'script-src-elem', 'style-src-elem']);
     expect(await page.evaluate(() => window.ran)).toBeUndefined();
+
+    await whenKept({ page });
+    const [worker] = await Promise.all([
+      page.waitForEvent('worker'),
+      page.evaluate(() => void (window.worker = new Worker('workers/copy.worker.js', { type: 'module' }))),
+    ]);
+    await expect(worker.evaluate((url) => fetch(url, { mode: 'no-cors' }), other.url)).rejects.toThrow(
+      'Failed to fetch',
+    );
     expect(heard).toEqual([]);
   } finally {
     await context.close();

@@ -36,3 +36,8 @@ ion-toggle {
 app-notice .key {
   margin-block: 8px 2px;
 }
+
+.window .counter {
+  margin: 0;
+  font-size: 1.25rem;
+}

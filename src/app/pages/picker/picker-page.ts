@@ -88,6 +88,7 @@ export class PickerPage implements OnDestroy {
 
   private async take(get: (preparation: Preparation) => Promise<PickedFile[]>): Promise<void> {
     this.preparing = new AbortController();
+    this.refusals.set([]);
     let files: PickedFile[] = [];
     try {
       files = await get({ signal: this.preparing.signal, onProgress: (done) => this.prepared.set(done) });

@@ -22,12 +22,11 @@ export class AndroidReader implements NativeReader {
   private readonly prompts = inject(Prompts);
 
   read(file: NativeFile): Promise<Reading> {
-    return this.prompts.showWhile('Preparing…', this.stage(file, file.size));
+    return this.prompts.showWhile('Preparing…', this.stage(file));
   }
 
-  /** Needs room for the workspace's copy too. */
   readHanded(file: NativeFile, preparation: Preparation): Promise<Reading> {
-    return this.stage(file, 2 * file.size, preparation);
+    return this.stage(file, preparation);
   }
 
   /** A `file://` URL from another app could name this app's private files. */
@@ -39,9 +38,9 @@ export class AndroidReader implements NativeReader {
     return removeWhenFree(STAGED);
   }
 
-  private async stage(file: NativeFile, neededBytes: number, preparation?: Preparation): Promise<Reading> {
+  private async stage(file: NativeFile, preparation?: Preparation): Promise<Reading> {
     preparation?.onProgress(0);
-    await requireDiskSpace(neededBytes);
+    await requireDiskSpace(file.size);
     const path = `${STAGED}/${crypto.randomUUID()}`;
     const release = () => removeWhenFree(path);
     const source = { url: Capacitor.convertFileSrc(file.uri), size: file.size };
