@@ -103,6 +103,7 @@ ion-toast {
   --background: var(--ink);
   --color: var(--ground);
   --border-radius: var(--corner);
+  top: 52px; /* Under the toolbar, so that it never covers Back. */
   font-size: 1rem;
 }
 

@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
-import { align, listen, RATE, rms } from './listen.ts';
+import { basename } from 'node:path';
+import { align, beepTimes, listen, RATE, rms } from './listen.ts';
 import { decodingErrors, ffprobe } from './native.ts';
 
 export const AUDIO_FORMATS = {
@@ -49,4 +50,17 @@ export function expectAligned(reference, heard, allowedLag) {
     if (loudness(around) < 0.002) continue;
     expect(align(reference, heard, around, allowedLag).likeness, `likeness at ${around / RATE} s`).toBeGreaterThan(0.9);
   }
+}
+
+/** Checks that the first channel's beeps start at `times`, in seconds, within `allowed` samples. */
+export function expectBeeps(path, times, allowed = FRAME) {
+  const heard = beepTimes(listen(path, { filters: 'pan=mono|c0=c0' }));
+  const near = heard.map((time, i) => (Math.abs(time - times[i]) * RATE <= allowed ? times[i] : time));
+  expect(near, `beeps in ${basename(path)}`).toEqual(times);
+}
+
+/** Checks that the sound lasts `seconds`, within `allowed` samples. */
+export function expectLength(path, seconds, allowed = FRAME) {
+  const excess = listen(path).length - Math.round(seconds * RATE);
+  expect(Math.abs(excess), `${basename(path)} is ${excess} samples too long`).toBeLessThanOrEqual(allowed);
 }

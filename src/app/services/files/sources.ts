@@ -1,9 +1,10 @@
 import { inject, Injectable } from '@angular/core';
 import pLimit from 'p-limit';
 import { filter, firstValueFrom } from 'rxjs';
+import { sourceIdsOf } from '../../shared/model/composition';
 import { FailureError } from '../../shared/model/failure';
 import { MediaInfo } from '../../shared/model/media-info';
-import { SourceMedia } from '../../shared/model/records';
+import { ExportJob, SourceMedia } from '../../shared/model/records';
 import { Source, SourcesById } from '../engine/engine-api';
 import { Library } from '../library/library';
 import { ByteSource } from './byte-source';
@@ -76,7 +77,7 @@ export class Sources {
     if (neededBytes > (await this.workspace.freeBytes())) throw new FailureError({ code: 'no-space', neededBytes });
     const uri = copyUri(source.id);
     try {
-      await this.workspace.copyIn(bytes, uri, () => this.whenNoJobRuns());
+      await this.workspace.copyIn(bytes, uri, () => this.whenCopyingMayGoOn());
       await this.library.sources.put({ ...source, uri });
       this.uncopied.delete(source.id);
     } catch (error) {
@@ -85,7 +86,11 @@ export class Sources {
     }
   }
 
-  private async whenNoJobRuns(): Promise<void> {
-    await firstValueFrom(this.library.jobs.all$.pipe(filter((jobs) => jobs.every((job) => job.status !== 'running'))));
+  /** Copying gives way to a running job, unless a waiting one needs a copy to outlive the app. */
+  private async whenCopyingMayGoOn(): Promise<void> {
+    const needsCopy = (job: ExportJob) =>
+      job.status === 'queued' && sourceIdsOf(job.request.composition).some((id) => this.uncopied.has(id));
+    const mayGoOn = (jobs: ExportJob[]) => jobs.every((job) => job.status !== 'running') || jobs.some(needsCopy);
+    await firstValueFrom(this.library.jobs.all$.pipe(filter(mayGoOn)));
   }
 }

@@ -1,5 +1,7 @@
 import { toMicroseconds } from './time-range';
 
+const ARABIC_DIGITS = /[\u0660-\u0669\u06f0-\u06f9]/g;
+
 const pad = (value: number, digits: number) => String(value).padStart(digits, '0');
 
 /** `1:05`, `1:01:05`, or with milliseconds `1:05.250`. */
@@ -13,7 +15,11 @@ export function formatTimecode(us: number, precision: 'seconds' | 'milliseconds'
 
 /** Reads `65`, `1:05`, `1:01:05` and fractions of them, with a point or a comma. Null for anything else. */
 export function parseTimecode(text: string): number | null {
-  const cleaned = text.normalize('NFKC').trim().replace(',', '.');
+  const cleaned = text
+    .normalize('NFKC')
+    .trim()
+    .replace(/[,٫]/, '.')
+    .replace(ARABIC_DIGITS, (digit) => String(digit.charCodeAt(0) & 15));
   if (!/^(\d+:){0,2}(\d+\.?\d*|\.\d+)$/.test(cleaned)) return null;
   return toMicroseconds(cleaned.split(':').reduce((seconds, part) => seconds * 60 + Number(part), 0));
 }

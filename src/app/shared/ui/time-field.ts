@@ -1,4 +1,4 @@
-import { Component, effect, ElementRef, input, output, viewChild } from '@angular/core';
+import { Component, computed, effect, ElementRef, input, output, untracked, viewChild } from '@angular/core';
 import { toSignal } from '@angular/core/rxjs-interop';
 import { AbstractControl, FormControl, ReactiveFormsModule, ValidationErrors } from '@angular/forms';
 import { map } from 'rxjs';
@@ -64,9 +64,15 @@ export class TimeField {
   );
 
   constructor() {
+    const ownUs = computed(() => this.range()[this.handle()] - this.rules().bounds.startUs);
+    effect(() => {
+      ownUs();
+      if (document.activeElement !== this.field().nativeElement) untracked(() => this.showRange());
+    });
+    // A refused time stays as typed, and counts as soon as the other end makes room for it.
     effect(() => {
       this.range();
-      if (document.activeElement !== this.field().nativeElement) this.showRange();
+      untracked(() => this.reconsider());
     });
   }
 
@@ -78,6 +84,12 @@ export class TimeField {
   protected settle(): void {
     if (this.control.valid) this.showRange();
     this.settled.emit();
+  }
+
+  private reconsider(): void {
+    if (this.control.valid) return;
+    this.control.updateValueAndValidity();
+    this.send();
   }
 
   private showRange(): void {

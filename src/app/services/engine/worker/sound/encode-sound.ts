@@ -90,6 +90,7 @@ function encodeInOneRun(encoding: SoundEncoding, file: SoundFile, job: Job): Pro
   const { args, inputs } = pieceRun(encoding.pieces[0], encoding.pcm, job.sources);
   // A WAV's sizes have 32 bits; RF64 is its form for more.
   const format = ['-f', file.muxer, ...(file.muxer === 'wav' ? ['-rf64', 'auto'] : [])];
-  const output = [...ENCODERS[encoding.codec].args(encoding), ...metadataArgs(file.recordedAt), ...format];
+  const date = file.recordedAt ? ['-metadata', `date=${file.recordedAt.slice(0, 10)}`] : [];
+  const output = [...ENCODERS[encoding.codec].args(encoding), ...metadataArgs(file.recordedAt), ...date, ...format];
   return ffmpegToFile({ inputs, args: [...args, ...output], onTime: job.onTime }, file.path);
 }

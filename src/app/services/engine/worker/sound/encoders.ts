@@ -18,10 +18,15 @@ const lossy =
   (...args: string[]): Encoder['args'] =>
   ({ bitrateKbps }) => ['-c:a', ...args, '-b:a', `${bitrateKbps}k`];
 
+/**
+ * Without `bitexact`, each encoder would put its name into one of its first frames. With a bitrate, `global_quality`
+ * is only where the rate control starts: from its default, 120, it takes longer to settle than a stretch's run-up.
+ */
+const AAC = ['aac', '-flags:a', '+bitexact', '-global_quality:a', '60'];
+
 export const ENCODERS: Record<AudioCodecId, Encoder> = {
   mp3: { args: lossy('libmp3lame'), spliced: { splicer: mp3Splicer, packetCodec: 'mp3' } },
-  // Without `bitexact`, each encoder would put its name into one of its first frames.
-  aac: { args: lossy('aac', '-flags:a', '+bitexact'), spliced: { splicer: aacSplicer, packetCodec: 'aac' } },
+  aac: { args: lossy(...AAC), spliced: { splicer: aacSplicer, packetCodec: 'aac' } },
   vorbis: { args: lossy('libvorbis'), spliced: { splicer: vorbisSplicer, packetCodec: 'vorbis' } },
   flac: {
     args: () => ['-c:a', 'flac', '-frame_size', String(FLAC_BLOCK_SAMPLES)],

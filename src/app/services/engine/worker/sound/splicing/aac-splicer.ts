@@ -14,7 +14,8 @@ function windowOf(frame: Frame | undefined): number | null {
 /** AAC frames stand alone, but each overlaps the next, so both encoders must have ended on the same window. */
 export const aacSplicer: Splicer = {
   gridSamples: 1024,
-  overlapSteps: 32,
+  // The encoder's rate control takes five seconds to settle, and until then stereo sound is 2 to 3 dB noisier.
+  overlapSteps: 240,
   place: placeEvenly(1024, 1024),
   join({ earlier, earlierIndex, later, laterIndex }) {
     const window = windowOf(earlier[earlierIndex - 1]);

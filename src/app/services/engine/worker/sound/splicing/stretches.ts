@@ -23,10 +23,12 @@ const MOST_BYTES = 8 * 2 ** 20;
 function ownSamples(
   index: number,
   firstSample: number,
+  overlapSamples: number,
   { sampleBytes, expectedSamples, workers }: StretchSizing,
 ): number {
-  const share = Math.min((expectedSamples - firstSample) / (workers + 1), FEWEST_SAMPLES * (index + 2));
-  return clamp(share, FEWEST_SAMPLES, MOST_BYTES / sampleBytes);
+  const fewest = Math.max(FEWEST_SAMPLES, 2 * overlapSamples);
+  const share = Math.min((expectedSamples - firstSample) / (workers + 1), fewest * (index + 2));
+  return clamp(share, fewest, Math.max(MOST_BYTES / sampleBytes, 8 * overlapSamples));
 }
 
 export async function* cutStretches(
@@ -34,6 +36,7 @@ export async function* cutStretches(
   { gridSamples, overlapSteps }: Splicer,
   sizing: StretchSizing,
 ): AsyncGenerator<Stretch> {
+  const overlapSamples = overlapSteps * gridSamples;
   let held: Uint8Array<ArrayBuffer>[] = [];
   let heldBytes = 0;
   let firstSample = 0;
@@ -41,8 +44,8 @@ export async function* cutStretches(
   for await (const block of blocks) {
     held.push(block);
     heldBytes += block.length;
-    const own = Math.ceil(ownSamples(index, firstSample, sizing) / gridSamples) * gridSamples;
-    const stretchBytes = (own + overlapSteps * gridSamples) * sizing.sampleBytes;
+    const own = Math.ceil(ownSamples(index, firstSample, overlapSamples, sizing) / gridSamples) * gridSamples;
+    const stretchBytes = (own + overlapSamples) * sizing.sampleBytes;
     if (heldBytes <= stretchBytes) continue;
     const all = concatBytes(held);
     if (held.length > 1) held.forEach(freeBytes);

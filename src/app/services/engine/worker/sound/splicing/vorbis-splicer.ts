@@ -22,9 +22,10 @@ export const vorbisSplicer: Splicer = {
   place(packets, firstSample, setup) {
     const [short, long] = blockSizes(setup);
     const quarter = (data: Uint8Array | undefined) => (isLong(data) ? long : short) / 4;
-    let start = firstSample;
+    // The first packet yields nothing. Muxers expect it to end where the sound starts, as if after a short block.
+    let start = firstSample - short / 4 - quarter(packets[0]);
     return packets.map((data, index) => {
-      const frame = { data, start, length: index === 0 ? 0 : quarter(packets[index - 1]) + quarter(data) };
+      const frame = { data, start, length: quarter(packets[index - 1]) + quarter(data) };
       start += frame.length;
       return frame;
     });

@@ -1,0 +1,60 @@
+import { readFileSync } from 'node:fs';
+import { basename } from 'node:path';
+import { named } from '../support/audio-inputs.ts';
+import { video } from '../support/fixtures.ts';
+import { expectBeeps } from '../support/judge-audio.ts';
+import { expect, test } from '../support/test.ts';
+
+test('an output plays, is listed, outlives the app, and can be shared and deleted', async ({ app }) => {
+  await app.tap('tab-projects');
+  await expect(app.page.getByText('No projects yet — start from Tools')).toBeVisible();
+  await app.tap('tab-exports');
+  await expect(app.page.getByText('Nothing exported yet')).toBeVisible();
+  await app.tap('tab-tools');
+  await app.open('extract-audio', video('talk.mp4', 1));
+  const saved = await app.exportAndReturn();
+  expect(await app.export()).toMatch(/talk \(2\)\.mp3$/);
+  await app.tap('play');
+  await expect(app.get('position')).toHaveText(/^0:01/);
+
+  await app.restart();
+  await app.page.evaluate(() => {
+    navigator.share = async ({ files: [file] }) => {
+      window.shared = { name: file.name, type: file.type, bytes: [...new Uint8Array(await file.arrayBuffer())] };
+    };
+  });
+  await app.tap('tab-exports');
+  await expect(app.get('export')).toHaveText([/talk \(2\)\.mp3/, /talk\.mp3.*MP3 · 0:01 · \d+ kB.*\d{4}, \d\d:\d\d/]);
+  await app.get('export').last().click();
+  await app.tap('share');
+  await expect
+    .poll(() => app.page.evaluate(() => window.shared))
+    .toEqual({ name: 'talk.mp3', type: 'audio/mpeg', bytes: [...readFileSync(saved)] });
+
+  await app.tap('delete');
+  await app.answer('Cancel');
+  expect(await app.storedFiles('outputs')).toHaveLength(2);
+  await app.tap('delete');
+  await app.answer('Delete');
+  await expect(app.get('export')).toHaveText([/talk \(2\)\.mp3/]);
+  expect(await app.storedFiles('outputs')).toHaveLength(1);
+  expect(await app.storedRecords('output')).toHaveLength(1);
+});
+
+test('any name stays text, on screen and on disk', async ({ app }) => {
+  const long = '語'.repeat(83);
+  for (const [stem, savedAs] of [
+    ['讲座 🎧 محاضرة', '讲座 🎧 محاضرة.mp3'],
+    [`-i it's %d $(x)`, `-i it's %d $(x).mp3`],
+    ['../<img src=x onerror=alert(1)> "a"', '__img src=x onerror=alert(1)_ _a_.mp3'],
+    [long, `${long.slice(0, 81)}.mp3`],
+  ]) {
+    await app.open('extract-audio', named(`${stem}.MP4`, video('talk.mp4', 1)));
+    const output = await app.export();
+    await expect(app.get('file-name')).toHaveText(`${stem}.mp3`);
+    expect(basename(output)).toBe(savedAs);
+    expectBeeps(output, [0.5]);
+    await app.tap('done');
+  }
+  for (const path of await app.storedFiles()) expect(path).toMatch(/^(sources|outputs)\/[\da-f-]{36}$/);
+});
