@@ -29,6 +29,7 @@ export const routes: Routes = [
     canActivate: [recordExists('jobs', '/home/exports')],
     loadComponent: () => import('./pages/progress/progress-page').then((m) => m.ProgressPage),
   },
+  { path: 'queue', loadComponent: () => import('./pages/queue/queue-page').then((m) => m.QueuePage) },
   {
     path: 'result/:id',
     canActivate: [recordExists('outputs', '/home/exports')],

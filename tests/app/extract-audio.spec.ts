@@ -202,3 +202,18 @@ test('draws the sound, and plays the kept range', async ({ app }) => {
   expect(played.length).toBe(RATE);
   expect(levelAt(played, 440)).toBeGreaterThan(0.3);
 });
+
+test('Speech is mono at 64 kbps in every lossy format, until a bitrate is chosen', async ({ app }) => {
+  await app.open('extract-audio', music());
+  await app.tap('speech');
+  expect(ffprobe(await app.exportAndReturn('format-flac')).audio[0].channels).toBe(2);
+  for (const format of ['m4a', 'ogg', 'mp3']) {
+    const output = await app.exportAndReturn(`format-${format}`);
+    expect(ffprobe(output).audio[0].channels).toBe(1);
+    expect(kbps(output)).toBeCloseTo(64, -1);
+    expectSameSound(output, format, soundAsPlayed(music()));
+  }
+  await app.setRange('bitrate', 128);
+  await expect(app.get('summary')).toContainText('MP3 at 128 kbps');
+  await expect(app.get('speech').getByRole('checkbox')).not.toBeChecked();
+});

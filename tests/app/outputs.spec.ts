@@ -58,3 +58,33 @@ test('any name stays text, on screen and on disk', async ({ app }) => {
   }
   for (const path of await app.storedFiles()) expect(path).toMatch(/^(sources|outputs)\/[\da-f-]{36}$/);
 });
+
+test('an output is renamed from Result and from Exports, and never over another', async ({ app }) => {
+  const dialog = () => app.page.getByRole('alertdialog');
+  const rename = async (name) => {
+    await dialog().getByRole('textbox', { name: 'Name' }).fill(name);
+    await app.answer('Rename');
+  };
+  await app.open('extract-audio', video('talk.mp4', 1));
+  await app.exportAndReturn();
+  await app.export();
+  await app.tap('rename');
+  await expect(dialog().getByRole('textbox')).toHaveValue('talk (2)');
+  await dialog().getByRole('textbox').fill('  ');
+  await dialog().getByRole('button', { name: 'Rename' }).click();
+  await expect(dialog()).toContainText('Type a name');
+  await rename('<b>第一课 🎧 v1.2.MP3');
+  await expect(app.get('file-name')).toHaveText('<b>第一课 🎧 v1.2.mp3');
+  expect(basename(await app.save())).toBe('_b_第一课 🎧 v1.2.mp3');
+
+  await app.restart();
+  await app.tap('tab-exports');
+  const { x, y, width, height } = await app.get('export').first().boundingBox();
+  await app.page.mouse.move(x + width - 20, y + height / 2);
+  await app.page.mouse.down();
+  await app.page.mouse.move(x + width - 220, y + height / 2, { steps: 8 });
+  await app.page.mouse.up();
+  await app.tap('rename');
+  await rename('Talk');
+  await expect(app.get('export')).toHaveText([/Talk \(2\)\.mp3/, /talk\.mp3/]);
+});

@@ -6,8 +6,6 @@ import { expect, test } from '../support/test.ts';
 
 const statuses = async (app) =>
   Object.fromEntries((await app.storedRecords('job')).map(({ name, status }) => [name, status]));
-const copied = (app, count) =>
-  expect.poll(async () => (await app.storedRecords('source')).filter(({ uri }) => uri).length).toBe(count);
 
 async function startLongJob(app) {
   await app.open('extract-audio', longRecording());
@@ -41,7 +39,7 @@ test('one job runs at a time, and after a restart it is interrupted while the wa
   await app.tap('start');
   await expect(app.get('status')).toHaveText('Waiting for its turn');
   expect(await statuses(app)).toEqual({ long: 'running', short: 'queued' });
-  await copied(app, 2);
+  await app.copiesMade(2);
 
   await app.restart();
   await expect.poll(() => statuses(app)).toEqual({ long: 'failed', short: 'succeeded' });
@@ -56,7 +54,7 @@ test('the workspace copy serves once the picked file is gone', async ({ app }, t
   const picked = testInfo.outputPath('picked.mp4');
   copyFileSync(video('short.mp4', 2), picked);
   await app.open('extract-audio', picked);
-  await copied(app, 1);
+  await app.copiesMade(1);
   rmSync(picked);
   expectBeeps(await app.exportAndReturn(), [0.5, 1.5]);
 
@@ -69,7 +67,7 @@ test('the workspace copy serves once the picked file is gone', async ({ app }, t
 
 test('a disk that fills up mid-job fails it with the cause, and leaves no partial file', async ({ app }) => {
   await app.open('extract-audio', longRecording());
-  await copied(app, 1);
+  await app.copiesMade(1);
   await app.limitSpace(5e6);
   await app.tap('format-wav', 'start');
   await expect(app.get('status')).toHaveText('Failed');

@@ -42,7 +42,9 @@ for (const { name, channels, rate, kbps } of SOUNDS) {
         expect(decodingErrors(output)).toBe('');
         expect.soft(snr(reference, spliced), `${format}: SNR`).toBeGreaterThan(snr(reference, single) - 0.3);
         const usual = noise(reference, single);
-        const excess = noise(reference, spliced).map((dB, i) => dB - Math.max(...usual.slice(Math.max(0, i - 8), i + 9)));
+        const excess = noise(reference, spliced).map(
+          (dB, i) => dB - Math.max(...usual.slice(Math.max(0, i - 8), i + 9)),
+        );
         expect.soft(Math.max(...excess), `${format}: the worst spot`).toBeLessThan(6);
 
         if (format === 'm4a') expect(Number(ffprobe(output).audio[0].duration)).toBeCloseTo(SECONDS, 2);

@@ -1,3 +1,4 @@
+import { expect } from '@playwright/test';
 import { mkdirSync, mkdtempSync } from 'node:fs';
 import { join } from 'node:path';
 
@@ -33,6 +34,14 @@ export class App {
     await this.choose(files);
     await this.get('start').or(this.get('failure')).first().waitFor();
     if (await this.get('start').count()) await this.get('pick-files').waitFor({ state: 'hidden' });
+  }
+
+  /** From Tools to a tool's screen, with a batch. */
+  async openSeveral(tool, files) {
+    await this.tap(`tool-${tool}`, 'select-several');
+    await this.choose(files);
+    await this.get('start').waitFor();
+    await this.settled();
   }
 
   async back() {
@@ -76,6 +85,18 @@ export class App {
 
   async save() {
     const [download] = await Promise.all([this.page.waitForEvent('download'), this.tap('save-to-files')]);
+    return this.keep(download);
+  }
+
+  /** Taps the queue's Save all, and returns the paths of the `count` files that it gives. */
+  async saveAll(count) {
+    const downloads = [];
+    const arrived = this.page.waitForEvent('download', (download) => downloads.push(download) === count);
+    await Promise.all([arrived, this.tap('save-all')]);
+    return Promise.all(downloads.map((download) => this.keep(download)));
+  }
+
+  async keep(download) {
     mkdirSync(this.downloads, { recursive: true });
     const path = join(mkdtempSync(join(this.downloads, 'saved-')), download.suggestedFilename());
     await download.saveAs(path);
@@ -131,6 +152,11 @@ export class App {
         }),
     );
     return all.filter((stored) => stored.kind === kind).map(({ version, record }) => ({ version, ...record }));
+  }
+
+  /** Waits until this many picked files have their workspace copy. */
+  async copiesMade(count) {
+    await expect.poll(async () => (await this.storedRecords('source')).filter(({ uri }) => uri).length).toBe(count);
   }
 
   /** Leaves the app this many bytes beyond what it uses now. */

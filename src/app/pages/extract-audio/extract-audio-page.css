@@ -14,9 +14,3 @@ app-scrub-area {
 app-choice.wide {
   --key-width: 7rem;
 }
-
-.marks {
-  display: flex;
-  justify-content: space-between;
-  margin-top: -6px;
-}

@@ -1,7 +1,11 @@
 <app-page-header heading="Extract Audio" />
 <ion-content>
   <div class="column">
-    <app-file-heading [name]="source().fileName" [facts]="source().media | mediaFacts" />
+    @if (several()) {
+      <app-sources-heading [sources]="sources.records()" />
+    } @else {
+      <app-file-heading [name]="source().fileName" [facts]="source().media | mediaFacts" />
+    }
     @if (tracks().length > 0) {
       @let durationUs = source().media.durationUs;
       @let positionUs = range().startUs + player.positionUs();
@@ -37,28 +41,14 @@
           [control]="form.controls.audioTrack"
         />
       }
+    }
+    @if (several() || tracks().length > 0) {
       <div class="group">
         <app-choice legend="Format" [choices]="formats" [control]="form.controls.format" />
         <p class="soft">{{ format()?.hint ?? 'The sound as it is in the video: fastest, and nothing is lost' }}</p>
       </div>
       @if (takesBitrate()) {
-        <div>
-          <h3 class="label">Bitrate, kbps</h3>
-          <ion-range
-            aria-label="Bitrate"
-            data-testid="bitrate"
-            [min]="128"
-            [max]="320"
-            [step]="64"
-            [snaps]="true"
-            [formControl]="form.controls.bitrateKbps"
-          />
-          <div class="marks counter" aria-hidden="true">
-            @for (kbps of bitrates; track kbps) {
-              <span [class.soft]="kbps !== choices().bitrateKbps">{{ kbps }}</span>
-            }
-          </div>
-        </div>
+        <app-bitrate-picker [kbps]="form.controls.bitrateKbps" [speech]="form.controls.speech" />
       }
     }
   </div>
@@ -66,6 +56,7 @@
 <app-start-bar
   action="Extract audio"
   [plan]="job.plan()"
+  [batch]="job.batch()"
   [failure]="job.failure()"
   [disabled]="job.starting() || !!times()?.invalid()"
   (started)="job.start()"

@@ -1,6 +1,6 @@
 import { Component, computed, effect, inject, input, linkedSignal, untracked, viewChild } from '@angular/core';
-import { NonNullableFormBuilder, ReactiveFormsModule } from '@angular/forms';
-import { IonContent, IonRange } from '@ionic/angular';
+import { NonNullableFormBuilder } from '@angular/forms';
+import { IonContent } from '@ionic/angular';
 import { MediaFactsPipe } from '../../pipes/media-facts.pipe';
 import { TrackChoicesPipe } from '../../pipes/track-choices.pipe';
 import { ExportForm } from '../../services/export/export-form';
@@ -9,12 +9,7 @@ import { Library } from '../../services/library/library';
 import { Player } from '../../services/preview/player';
 import { WAVEFORM_BARS, waveformOf } from '../../services/preview/waveform';
 import { AUDIO_CODECS } from '../../shared/formats/audio-codecs';
-import {
-  AUDIO_FORMAT_IDS,
-  AUDIO_FORMATS,
-  BITRATES_KBPS,
-  DEFAULT_BITRATE_KBPS,
-} from '../../shared/formats/audio-formats';
+import { AUDIO_FORMAT_IDS, AUDIO_FORMATS, DEFAULT_BITRATE_KBPS } from '../../shared/formats/audio-formats';
 import { stemOf } from '../../shared/formats/file-names';
 import { singleClip } from '../../shared/model/composition';
 import { AudioOutput } from '../../shared/model/export-request';
@@ -26,11 +21,13 @@ import { FileHeading } from '../../shared/ui/file-heading';
 import { formValue } from '../../shared/ui/form-value';
 import { PageHeader } from '../../shared/ui/page-header';
 import { ScrubArea } from '../../shared/ui/scrub-area';
+import { SourcesHeading } from '../../shared/ui/sources-heading';
 import { StartBar } from '../../shared/ui/start-bar';
 import { Transport } from '../../shared/ui/transport';
 import { TrimFields } from '../../shared/ui/trim-fields';
 import { TrimSlider } from '../../shared/ui/trim-slider';
 import { WaveformView } from '../../shared/ui/waveform-view';
+import { BitratePicker } from './bitrate-picker';
 
 type Format = AudioOutput['format'];
 
@@ -44,14 +41,14 @@ const SHORTEST_US = 50_000;
 @Component({
   selector: 'app-extract-audio-page',
   imports: [
+    BitratePicker,
     ChoiceKeys,
     FileHeading,
     IonContent,
-    IonRange,
     MediaFactsPipe,
     PageHeader,
-    ReactiveFormsModule,
     ScrubArea,
+    SourcesHeading,
     StartBar,
     TrackChoicesPipe,
     Transport,
@@ -67,17 +64,19 @@ export class ExtractAudioPage {
   protected readonly player = inject(Player);
 
   readonly ids = input.required<string>();
-  private readonly sources = screenSources(computed(() => this.ids().split(',')));
+  protected readonly sources = screenSources(computed(() => this.ids().split(',')));
   protected readonly source = this.sources.first;
+  /** Several files share the choices that don't depend on what is in them: no trim, and each one's default track. */
+  protected readonly several = computed(() => this.sources.records().length > 1);
 
   protected readonly form = inject(NonNullableFormBuilder).group({
     format: [inject(Library).settings().defaultAudioFormat as Format],
     bitrateKbps: [DEFAULT_BITRATE_KBPS],
+    speech: [false],
     audioTrack: [-1],
   });
   protected readonly choices = formValue(this.form);
   protected readonly formats = FORMATS;
-  protected readonly bitrates = BITRATES_KBPS;
   protected readonly format = computed(() => {
     const { format } = this.choices();
     return format === 'original' ? null : AUDIO_FORMATS[format];
@@ -87,8 +86,10 @@ export class ExtractAudioPage {
     return format !== null && !AUDIO_CODECS[format.codec].lossless;
   });
 
-  protected readonly tracks = computed(() => playableTracks(this.source().media));
-  private readonly track = computed(() => soundTrack(this.source().media, this.choices().audioTrack));
+  protected readonly tracks = computed(() => (this.several() ? [] : playableTracks(this.source().media)));
+  private readonly track = computed(() =>
+    this.several() ? null : soundTrack(this.source().media, this.choices().audioTrack),
+  );
   protected readonly rules = computed<TrimRules>(() => ({
     bounds: { startUs: 0, endUs: this.source().media.durationUs },
     shortestUs: SHORTEST_US,
@@ -107,9 +108,14 @@ export class ExtractAudioPage {
 
   protected readonly job = new ExportForm(
     computed(() => {
-      const { format, bitrateKbps } = this.choices();
-      const request = { composition: this.composition(), output: { kind: 'audio' as const, format, bitrateKbps } };
-      return [{ tool: 'extractAudio', name: stemOf(this.source().fileName), projectId: null, request }];
+      const { format, bitrateKbps, speech } = this.choices();
+      const output: AudioOutput = { kind: 'audio', format, bitrateKbps: speech ? 'speech' : bitrateKbps };
+      return this.sources.records().map(({ id, fileName }) => ({
+        tool: 'extractAudio',
+        name: stemOf(fileName),
+        projectId: null,
+        request: { composition: this.several() ? singleClip(id) : this.composition(), output },
+      }));
     }),
   );
 

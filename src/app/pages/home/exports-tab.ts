@@ -26,6 +26,8 @@ const PAGE_ROWS = 24;
               [date]="output.createdAt"
               [icon]="icons.musicalNotesSharp"
               (opened)="navigation.navigateForward(['/result', output.id])"
+              [renamable]="true"
+              (renamed)="actions.rename(output)"
               (deleted)="actions.delete(output)"
             />
           }

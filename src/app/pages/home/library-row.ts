@@ -2,7 +2,7 @@ import { DatePipe } from '@angular/common';
 import { Component, input, output } from '@angular/core';
 import { IonIcon, IonItem, IonItemOption, IonItemOptions, IonItemSliding } from '@ionic/angular';
 
-/** A row of Projects or Exports: tap to open, swipe to delete. */
+/** A row of Projects or Exports: tap to open, swipe to delete or rename. */
 @Component({
   selector: 'app-library-row',
   imports: [DatePipe, IonIcon, IonItem, IonItemOption, IonItemOptions, IonItemSliding],
@@ -16,6 +16,7 @@ import { IonIcon, IonItem, IonItemOption, IonItemOptions, IonItemSliding } from 
         role="none"
         (click)="opened.emit()"
         (keydown.delete)="deleted.emit()"
+        (keydown.f2)="renamed.emit()"
       >
         <div class="window" slot="start"><ion-icon [icon]="icon()" aria-hidden="true" /></div>
         <div class="text">
@@ -25,6 +26,9 @@ import { IonIcon, IonItem, IonItemOption, IonItemOptions, IonItemSliding } from 
         </div>
       </ion-item>
       <ion-item-options>
+        @if (renamable()) {
+          <ion-item-option data-testid="rename" (click)="sliding.close(); renamed.emit()">Rename</ion-item-option>
+        }
         <ion-item-option color="danger" (click)="sliding.close(); deleted.emit()">Delete</ion-item-option>
       </ion-item-options>
     </ion-item-sliding>
@@ -56,6 +60,8 @@ export class LibraryRow {
   readonly facts = input.required<string>();
   readonly date = input.required<string>();
   readonly icon = input.required<string>();
+  readonly renamable = input(false);
   readonly opened = output();
+  readonly renamed = output();
   readonly deleted = output();
 }

@@ -7,7 +7,7 @@
         <app-notice [failure]="failure" />
       }
       <div class="window">
-        <p class="label" role="status" data-testid="status">{{ labels[job.status] }}</p>
+        <p class="label" role="status" data-testid="status">{{ job.status | jobStatus }}</p>
         <app-reels [done]="job.progress" [turning]="job.status === 'running'" />
         <p
           class="percent"
@@ -40,7 +40,9 @@
     @if (stopped) {
       <div class="keys">
         <button class="key" data-testid="dismiss" (click)="dismiss()">Close</button>
-        <button class="key main" data-testid="retry" (click)="retry()">Retry</button>
+        @if (canRetry(job)) {
+          <button class="key main" data-testid="retry" (click)="retry()">Retry</button>
+        }
       </div>
     } @else {
       <p class="soft hint">Keep the app open until it is done.</p>

@@ -3,31 +3,25 @@ import { Component, computed, inject, input, untracked } from '@angular/core';
 import { toSignal } from '@angular/core/rxjs-interop';
 import { IonContent, NavController } from '@ionic/angular';
 import { interval, map } from 'rxjs';
+import { JobStatusPipe } from '../../pipes/job-status.pipe';
 import { TimecodePipe } from '../../pipes/timecode.pipe';
 import { Prompts } from '../../services/device/prompts';
 import { ExportQueue } from '../../services/export/export-queue';
 import { Library } from '../../services/library/library';
 import { whileOnScreen } from '../../services/preview/on-screen';
-import { JobStatus } from '../../shared/model/records';
+import { canRetry } from '../../shared/model/queue-rules';
 import { TOOLS } from '../../shared/model/tools';
 import { ActionBar } from '../../shared/ui/action-bar';
 import { Notice } from '../../shared/ui/notice';
 import { PageHeader } from '../../shared/ui/page-header';
 import { Reels } from './reels';
 
-const STATUS_LABELS: Record<JobStatus, string> = {
-  queued: 'Waiting for its turn',
-  running: 'Exporting',
-  succeeded: 'Done',
-  failed: 'Failed',
-  cancelled: 'Cancelled',
-};
 /** Earlier than this, a guess at the time left is mostly start-up time. */
 const FIRST_GUESS_AT = 0.03;
 
 @Component({
   selector: 'app-progress-page',
-  imports: [ActionBar, IonContent, Notice, PageHeader, PercentPipe, Reels, TimecodePipe],
+  imports: [ActionBar, IonContent, JobStatusPipe, Notice, PageHeader, PercentPipe, Reels, TimecodePipe],
   templateUrl: './progress-page.html',
   styleUrl: './progress-page.css',
 })
@@ -41,7 +35,7 @@ export class ProgressPage {
   readonly id = input.required<string>();
   protected readonly job = computed(() => this.jobs.get(this.id()));
   protected readonly tools = TOOLS;
-  protected readonly labels = STATUS_LABELS;
+  protected readonly canRetry = canRetry;
 
   protected readonly elapsedUs = computed(() => {
     const { startedAt, finishedAt } = this.job() ?? {};

@@ -4,7 +4,9 @@
 @if (output(); as output) {
   <ion-content>
     <div class="column" data-testid="result">
-      <app-file-heading [name]="output.name" [facts]="output.media | mediaFacts: output.format" />
+      <app-file-heading [name]="output.name" [facts]="output.media | mediaFacts: output.format">
+        <button class="key" data-testid="rename" (click)="actions.rename(output)">Rename</button>
+      </app-file-heading>
       @if (output.sourceCutShort) {
         <app-notice>The source was cut short. This is all of it that plays.</app-notice>
       }

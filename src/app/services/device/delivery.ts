@@ -6,11 +6,15 @@ import { fileAt } from '../files/opfs';
 /** Where the files went, in the user's words. Null when there is nothing to tell. */
 export type Receipt = string | null;
 
+/** Chrome drops, without a word, all downloads past the tenth in a second. */
+const DOWNLOAD_GAP_MS = 200;
+
 /** The ways in which outputs leave the app. */
 @Injectable({ providedIn: 'root' })
 export class Delivery {
   async saveToFiles(outputs: readonly OutputFile[]): Promise<Receipt> {
-    for (const file of await Promise.all(outputs.map(namedFile))) {
+    for (const [index, file] of (await Promise.all(outputs.map(namedFile))).entries()) {
+      if (index > 0) await new Promise((resolve) => setTimeout(resolve, DOWNLOAD_GAP_MS));
       const link = Object.assign(document.createElement('a'), { href: URL.createObjectURL(file), download: file.name });
       link.click();
       setTimeout(() => URL.revokeObjectURL(link.href), 60_000);

@@ -1,14 +1,18 @@
-import { inject, Injectable } from '@angular/core';
+import { inject, Injectable, signal } from '@angular/core';
 import { concatMap, Subject } from 'rxjs';
 import { sourceIdsOf } from '../../shared/model/composition';
-import { failureOf } from '../../shared/model/failure';
-import { ExportJob } from '../../shared/model/records';
+import { Failure, failureOf } from '../../shared/model/failure';
+import { canRetry, replacedJobs } from '../../shared/model/queue-rules';
+import { ExportJob, isPending } from '../../shared/model/records';
 import { Lifecycle } from '../device/lifecycle';
 import { markAllInUse, Release } from '../files/locks';
 import { Library } from '../library/library';
 import { JobRunner } from './job-runner';
 
 export type NewJob = Pick<ExportJob, 'tool' | 'name' | 'request' | 'projectId'>;
+
+/** One file of a batch. With a failure, it is only listed. */
+export type BatchJob = NewJob & { readonly failure?: Failure };
 
 interface Entry {
   readonly id: string;
@@ -20,6 +24,7 @@ interface Entry {
 const TURN_LOCK = 'export';
 /** The bar reaches its end only when the output has been checked. */
 const MOST_UNFINISHED = 0.99;
+const WAITING = { status: 'queued', progress: 0, failure: null, startedAt: null, finishedAt: null } as const;
 const now = () => new Date().toISOString();
 
 /** Runs jobs one at a time, in the order given, and keeps their records. */
@@ -30,6 +35,12 @@ export class ExportQueue {
   private readonly runner = inject(JobRunner);
   private readonly entries = new Map<string, Entry>();
   private readonly waiting$ = new Subject<Entry>();
+  /** The jobs whose turn came while their batch was paused. */
+  private readonly held: Entry[] = [];
+  private lastQueuedMs = 0;
+
+  /** The lack of space that holds the batch back. Single jobs still run. */
+  readonly pausedBy = signal<Failure | null>(null);
 
   constructor() {
     this.waiting$.pipe(concatMap((entry) => navigator.locks.request(TURN_LOCK, () => this.run(entry)))).subscribe();
@@ -37,62 +48,102 @@ export class ExportQueue {
 
   /** Returns the job's id, once it is stored. */
   async add(job: NewJob): Promise<string> {
-    const id = crypto.randomUUID();
-    await this.enqueue({ ...job, id });
-    return id;
+    this.makeWay(false);
+    const record = this.newRecord(job, false);
+    await this.enqueue([record]);
+    return record.id;
   }
 
-  /** Queues a job that failed, was cancelled, or was left waiting by a tab that is gone. */
-  async retry(id: string): Promise<void> {
-    const job = this.jobs.get(id);
-    if (job && job.status !== 'succeeded' && !this.entries.has(id)) await this.enqueue(job);
+  async addBatch(jobs: readonly BatchJob[]): Promise<void> {
+    this.makeWay(true);
+    this.resume();
+    await this.enqueue(jobs.map((job) => this.newRecord(job, true)));
   }
 
-  async cancel(id: string): Promise<void> {
-    const entry = this.entries.get(id);
-    entry?.cancellation.abort();
-    if (entry && this.jobs.get(id)?.status === 'queued') await this.finish(entry, { status: 'cancelled' });
+  /** Queues jobs that failed, were cancelled, or were left waiting by a tab that is gone. */
+  async retry(...ids: string[]): Promise<void> {
+    const jobs = ids.flatMap((id) => (this.entries.has(id) ? [] : (this.jobs.get(id) ?? [])));
+    await this.enqueue(
+      jobs.filter((job) => job.status === 'queued' || canRetry(job)).map((job) => ({ ...job, ...WAITING })),
+    );
   }
 
-  private async enqueue(job: NewJob & { id: string }): Promise<void> {
+  async cancel(...ids: string[]): Promise<void> {
+    const entries = ids.flatMap((id) => this.entries.get(id) ?? []);
+    for (const entry of entries) entry.cancellation.abort();
+    const waiting = entries.filter(({ id }) => this.jobs.get(id)?.status === 'queued');
+    await Promise.all(waiting.map((entry) => this.finish(entry, { status: 'cancelled' })));
+    // The job that lacked the space is the first that is held.
+    if (this.held[0]?.cancellation.signal.aborted) this.resume();
+  }
+
+  resume(): void {
+    this.pausedBy.set(null);
+    for (const entry of this.held.splice(0)) this.waiting$.next(entry);
+  }
+
+  /** Forgets those of the jobs that have ended. Their outputs stay. */
+  async clear(jobs: readonly ExportJob[]): Promise<void> {
+    await Promise.all(jobs.filter((job) => !isPending(job)).map(({ id }) => this.jobs.remove(id)));
+  }
+
+  private makeWay(forBatch: boolean): void {
+    this.clear(replacedJobs(this.jobs.all(), forBatch, Date.now())).catch(() => undefined); // The next job tries again.
+  }
+
+  private newRecord({ failure, ...job }: BatchJob, inBatch: boolean): ExportJob {
+    // The times give the order after a restart, so no two may be equal.
+    this.lastQueuedMs = Math.max(Date.now(), this.lastQueuedMs + 1);
+    const queuedAt = new Date(this.lastQueuedMs).toISOString();
+    const record = { ...job, ...WAITING, id: crypto.randomUUID(), inBatch, queuedAt };
+    return failure ? { ...record, status: 'failed', failure, finishedAt: queuedAt } : record;
+  }
+
+  /** Stores the jobs, and lines up those that wait. Throws if one can't be stored; the others still run. */
+  private async enqueue(jobs: readonly ExportJob[]): Promise<void> {
+    const results = await Promise.allSettled(jobs.map((job) => this.store(job)));
+    for (const result of results) if (result.status === 'fulfilled' && result.value) this.waiting$.next(result.value);
+    const refused = results.find((result) => result.status === 'rejected');
+    if (refused) throw refused.reason;
+  }
+
+  private async store(job: ExportJob): Promise<Entry | void> {
+    if (!isPending(job)) return this.jobs.put(job);
     const { id } = job;
     const marked = markAllInUse([id, ...sourceIdsOf(job.request.composition)]);
     const entry = { id, cancellation: new AbortController(), release: () => void marked.then((release) => release()) };
     this.entries.set(id, entry);
     try {
       await marked;
-      await this.jobs.put({
-        ...job,
-        status: 'queued',
-        progress: 0,
-        failure: null,
-        queuedAt: now(),
-        startedAt: null,
-        finishedAt: null,
-      });
+      await this.jobs.put(job);
+      return entry;
     } catch (error) {
       this.forget(entry);
       throw error;
     }
-    this.waiting$.next(entry);
   }
 
   private async run(entry: Entry): Promise<void> {
     const { id, cancellation } = entry;
     const job = this.jobs.get(id);
     if (!job || cancellation.signal.aborted) return;
+    if (job.inBatch && this.pausedBy()) return void this.held.push(entry);
     try {
       await this.update(id, { status: 'running', startedAt: now() });
       await this.runner.run(job, (done) => this.showProgress(id, done), cancellation.signal);
       await this.finish(entry, { status: 'succeeded', progress: 1 });
     } catch (error) {
-      await this.finish(
-        entry,
-        cancellation.signal.aborted
-          ? { status: 'cancelled' }
-          : { status: 'failed', failure: this.lifecycle.explain(id, failureOf(error)) },
-      );
+      const failure = this.lifecycle.explain(id, failureOf(error));
+      if (cancellation.signal.aborted) await this.finish(entry, { status: 'cancelled' });
+      else if (job.inBatch && failure.code === 'no-space') await this.pauseAt(entry, failure);
+      else await this.finish(entry, { status: 'failed', failure });
     }
+  }
+
+  private async pauseAt(entry: Entry, failure: Failure): Promise<void> {
+    this.pausedBy.set(failure);
+    this.held.push(entry);
+    await this.update(entry.id, WAITING);
   }
 
   private showProgress(id: string, done: number): void {

@@ -1,4 +1,5 @@
 import { inject, Injectable } from '@angular/core';
+import { withoutExtension } from '../../shared/formats/file-names';
 import { OutputFile } from '../../shared/model/records';
 import { Delivery } from '../device/delivery';
 import { Prompts } from '../device/prompts';
@@ -17,6 +18,12 @@ export class OutputActions {
 
   share(outputs: readonly OutputFile[]): Promise<boolean> {
     return this.prompts.attempt(() => this.delivery.share(outputs));
+  }
+
+  async rename({ id, name, format }: OutputFile): Promise<boolean> {
+    const stem = (text: string) => withoutExtension(text.trim(), format).trim();
+    const typed = await this.prompts.ask('Rename', 'Name', stem(name), (text) => (stem(text) ? null : 'Type a name.'));
+    return typed !== null && this.prompts.attempt(() => this.outputs.rename(id, stem(typed)));
   }
 
   async delete(output: OutputFile): Promise<boolean> {

@@ -10,8 +10,8 @@ const outputUri = (id: string) => `outputs/${id}`;
 export type NewOutput = Omit<OutputFile, 'name' | 'uri' | 'createdAt' | 'savedToPhotos'> & { readonly stem: string };
 
 /**
- * The finished files. A file is listed only while it is whole: it is in place before its record is written, and goes
- * after its record. Its job's record outlives both, so that a file left over by a crash can be found.
+ * The finished files. A file is in place before its record is written, and until then its job's record leads to it.
+ * It also goes before its record, so that no crash leaves a file that nothing knows of.
  */
 @Injectable({ providedIn: 'root' })
 export class Outputs {
@@ -20,11 +20,7 @@ export class Outputs {
 
   async add(scratchPath: string, { stem, ...output }: NewOutput, signal: AbortSignal): Promise<void> {
     const uri = outputUri(output.id);
-    const name = freeName(
-      stem,
-      output.format,
-      this.library.outputs.all().map((other) => other.name),
-    );
+    const name = this.freeName(stem, output);
     try {
       await this.workspace.commit(scratchPath, uri, signal);
       await this.library.outputs.put({
@@ -44,13 +40,23 @@ export class Outputs {
     return { bytes: await this.workspace.open(output.uri), media: output.media };
   }
 
+  async rename(id: string, stem: string): Promise<void> {
+    const output = this.library.outputs.get(id);
+    if (output) await this.library.outputs.put({ ...output, name: this.freeName(stem, output) });
+  }
+
   async delete(id: string): Promise<void> {
+    await this.workspace.remove(outputUri(id));
     await this.library.outputs.remove(id);
-    await this.removeUnlisted(id);
     await this.library.jobs.remove(id);
   }
 
   removeUnlisted(id: string): Promise<void> {
     return this.workspace.remove(outputUri(id));
+  }
+
+  private freeName(stem: string, { id, format }: Pick<OutputFile, 'id' | 'format'>): string {
+    const taken = this.library.outputs.all().flatMap((other) => (other.id === id ? [] : other.name));
+    return freeName(stem, format, taken);
   }
 }

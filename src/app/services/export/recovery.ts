@@ -1,4 +1,5 @@
 import { inject, Injectable } from '@angular/core';
+import { inQueueOrder } from '../../shared/model/queue-rules';
 import { isPending } from '../../shared/model/records';
 import { ifUnused } from '../files/locks';
 import { sweepScratch } from '../files/scratch';
@@ -20,13 +21,13 @@ export class Recovery {
     const unsettled = jobs
       .all()
       .filter((job) => isPending(job) || (job.status === 'succeeded') !== !!outputs.get(job.id));
-    const waiting: Promise<void>[] = [];
-    for (const { id } of unsettled.sort((a, b) => a.queuedAt.localeCompare(b.queuedAt))) {
+    const waiting: string[] = [];
+    for (const { id } of inQueueOrder(unsettled)) {
       await ifUnused(id, async () => {
-        if ((await this.settle(id)) === 'queued') waiting.push(this.queue.retry(id));
+        if ((await this.settle(id)) === 'queued') waiting.push(id);
       });
     }
-    await Promise.all([...waiting, sweepScratch(), this.sources.sweep()]);
+    await Promise.all([this.queue.retry(...waiting), sweepScratch(), this.sources.sweep()]);
   }
 
   private async settle(id: string): Promise<'queued' | 'settled'> {

@@ -27,6 +27,7 @@ export const AUDIO_FORMAT_IDS = Object.keys(AUDIO_FORMATS) as AudioFormatId[];
 
 export const BITRATES_KBPS = [128, 192, 256, 320] as const;
 export const DEFAULT_BITRATE_KBPS = 192;
+export const SPEECH_KBPS = 64;
 
 const bare = (extension: string, mimeType: string, muxer = extension): AudioFileType => ({
   extension,

@@ -2,7 +2,10 @@ import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { freeName, safeFileName, stemOf } from './file-names';
 
-const anyText = fc.string({ unit: fc.oneof(fc.string({ unit: 'binary', maxLength: 4 }), fc.constantFrom('.', '/', ' ')), size: 'large' });
+const anyText = fc.string({
+  unit: fc.oneof(fc.string({ unit: 'binary', maxLength: 4 }), fc.constantFrom('.', '/', ' ')),
+  size: 'large',
+});
 
 test.each([
   ['talk.MP4', 'talk'],

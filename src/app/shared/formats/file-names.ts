@@ -6,6 +6,10 @@ const UNSAFE = /[\u0000-\u001f\u007f/\\:*?"<>|\u202a-\u202e\u2066-\u2069]/g;
 /** A name without its extension. A dot inside a title ("Vol. 2", "talk 10.30") is not one. */
 export const stemOf = (fileName: string): string => fileName.replace(/(?<=.)\.(?!\d+$)[a-z0-9]{1,5}$/i, '');
 
+/** A name without this extension, if it has it. */
+export const withoutExtension = (name: string, extension: string): string =>
+  name.toLowerCase().endsWith(`.${extension}`) ? name.slice(0, -extension.length - 1) : name;
+
 /** `stem.extension`, with a number added when that name is taken. File systems often ignore case, so this does too. */
 export function freeName(stem: string, extension: string, taken: Iterable<string>): string {
   const used = new Set(Array.from(taken, (name) => name.toLowerCase()));

@@ -5,7 +5,8 @@ export interface AudioOutput {
   readonly kind: 'audio';
   /** `original` copies the track into its natural file type. */
   readonly format: AudioFormatId | 'original';
-  readonly bitrateKbps: number;
+  /** `speech` is mono, at a low bitrate. Lossless formats ignore this. */
+  readonly bitrateKbps: number | 'speech';
 }
 
 export type OutputSpec = AudioOutput;

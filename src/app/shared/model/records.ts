@@ -26,6 +26,7 @@ export interface ExportJob {
   /** The output's name without its extension. */
   readonly name: string;
   readonly request: ExportRequest;
+  readonly inBatch: boolean;
   readonly status: JobStatus;
   readonly progress: number;
   readonly failure: Failure | null;

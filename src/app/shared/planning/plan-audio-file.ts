@@ -1,5 +1,5 @@
 import { AUDIO_CODECS } from '../formats/audio-codecs';
-import { AUDIO_FORMATS, AudioFileType, AudioFormat, naturalFileType } from '../formats/audio-formats';
+import { AUDIO_FORMATS, AudioFileType, AudioFormat, naturalFileType, SPEECH_KBPS } from '../formats/audio-formats';
 import { Clip } from '../model/composition';
 import { AudioOutput } from '../model/export-request';
 import { FailureError } from '../model/failure';
@@ -7,7 +7,7 @@ import { LIMITS } from '../model/limits';
 import { AudioTrack, MediaInfo, soundTrack } from '../model/media-info';
 import { intersect, lengthUs, TimeRange, toSamples, toSeconds } from '../time/time-range';
 import { AudioFilePlan, Capabilities, SoundEncoding } from './plan';
-import { encodedCodec, encodedSoundBytes, pcmFormatFor, reachableKbps } from './plan-sound';
+import { encodedCodec, encodedSoundBytes, lossyPcm, pcmFormatFor, reachableKbps } from './plan-sound';
 
 /** Codec delay and padding, at the lowest sample rates. */
 const PADDING_US = 300_000;
@@ -75,28 +75,32 @@ function encodeRoute(
   device: Capabilities,
 ): Route {
   const format = output.format === 'original' ? losslessFormatFor(track) : AUDIO_FORMATS[output.format];
-  const pcm = pcmFormatFor(format.codec, track);
+  const { lossless } = AUDIO_CODECS[format.codec];
+  const speech = output.bitrateKbps === 'speech' && !lossless;
+  const wantedKbps = output.bitrateKbps === 'speech' ? SPEECH_KBPS : output.bitrateKbps;
+  const pcm = speech ? lossyPcm(track.sampleRate, 1) : pcmFormatFor(format.codec, track);
   const durationUs = lengthUs(range);
   const endsEarly = range.endUs < track.endUs;
   const samples = endsEarly ? toSamples(durationUs, pcm.sampleRate) : null;
   const sound: SoundEncoding = {
     action: 'encode',
     codec: format.codec,
-    bitrateKbps: reachableKbps(format.codec, pcm, output.bitrateKbps),
+    bitrateKbps: reachableKbps(format.codec, pcm, wantedKbps),
     pcm,
     pieces: [{ sourceId: clip.sourceId, trackIndex: track.index, range, samples }],
     durationUs,
     workers: device.cores,
   };
   const notes = [];
-  if (pcm.channels < track.channels) notes.push(`Its ${track.channels} channels are mixed down.`);
-  if (sound.bitrateKbps !== null && sound.bitrateKbps < output.bitrateKbps) {
+  if (speech) notes.push('Mono, for speech.');
+  else if (pcm.channels < track.channels) notes.push(`Its ${track.channels} channels are mixed down.`);
+  if (sound.bitrateKbps !== null && sound.bitrateKbps < wantedKbps) {
     notes.push(`${sound.bitrateKbps} kbps is the most that this format gives a mono track.`);
   }
   return {
     fileType: format,
     sound,
-    lossless: AUDIO_CODECS[format.codec].lossless,
+    lossless,
     notes,
     expected: {
       durationUs,

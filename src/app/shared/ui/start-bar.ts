@@ -1,5 +1,7 @@
 import { Component, computed, input, output } from '@angular/core';
 import { Failure } from '../model/failure';
+import { describeFailure } from '../model/failure-message';
+import { Batch, batchNotes, describeBatch } from '../planning/batch';
 import { describePlan } from '../planning/describe-plan';
 import { Plan } from '../planning/plan';
 import { ActionBar } from './action-bar';
@@ -13,13 +15,23 @@ import { Notice } from './notice';
     <app-action-bar>
       @if (failure(); as failure) {
         <app-notice [failure]="failure" />
-      } @else if (plan(); as plan) {
-        <p class="soft" data-testid="summary" aria-live="polite">
-          <b>{{ summary() }}.</b>
-          @for (note of plan.notes; track note) {
-            {{ note }}
+      }
+      @if (batch() || (plan() && !failure())) {
+        <div class="forecast" tabindex="0" role="status">
+          @if (!failure()) {
+            <p class="soft" data-testid="summary">
+              <b>{{ summary() }}.</b>
+              @for (note of notes(); track note) {
+                {{ note }}
+              }
+            </p>
           }
-        </p>
+          @for (file of batch()?.skipped; track $index) {
+            <p class="error" data-testid="skipped">
+              Skips <bdi>{{ file.name }}</bdi>: {{ describe(file.failure).title }}.
+            </p>
+          }
+        </div>
       }
       <button class="key main" data-testid="start" [disabled]="!plan() || disabled()" (click)="started.emit()">
         {{ action() }}
@@ -30,9 +42,14 @@ import { Notice } from './notice';
     :host {
       display: contents;
     }
+    .forecast {
+      max-height: 24vh;
+      overflow-y: auto;
+    }
     p {
       font-size: 0.95rem;
       text-align: center;
+      overflow-wrap: anywhere;
     }
     b {
       color: var(--ink);
@@ -43,11 +60,17 @@ import { Notice } from './notice';
 export class StartBar {
   readonly action = input.required<string>();
   readonly plan = input.required<Plan | null>();
+  readonly batch = input<Batch | null>(null);
   readonly failure = input.required<Failure | null>();
   readonly disabled = input(false);
   readonly started = output();
+  protected readonly describe = describeFailure;
   protected readonly summary = computed(() => {
-    const plan = this.plan();
-    return plan && describePlan(plan);
+    const [plan, batch] = [this.plan(), this.batch()];
+    return batch ? describeBatch(batch) : plan && describePlan(plan);
+  });
+  protected readonly notes = computed(() => {
+    const batch = this.batch();
+    return batch ? batchNotes(batch) : this.plan()?.notes;
   });
 }

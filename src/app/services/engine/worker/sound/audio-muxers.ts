@@ -51,8 +51,10 @@ function oggMuxer(): AudioMuxer {
   let lastPage: Chunk | null = null;
   return {
     format: new OggOutputFormat({
-// FFmpeg, and so Chrome, misplaces the end of a stream that has only one page.
-maximumPageDuration: 1, onPage: (data, position) => (lastPage = { data: data.slice(), position }) }),
+      // FFmpeg, and so Chrome, misplaces the end of a stream that has only one page.
+      maximumPageDuration: 1,
+      onPage: (data, position) => (lastPage = { data: data.slice(), position }),
+    }),
     trimEnd(samples) {
       if (!lastPage) return null;
       const view = new DataView(lastPage.data.buffer);
