@@ -122,3 +122,18 @@ ion-loading.md {
   --spinner-color: var(--signal-ink);
   color: var(--ink);
 }
+
+ion-modal.dialog {
+  --width: min(92vw, 400px);
+  --height: fit-content;
+  --border-radius: var(--corner);
+  --background: var(--ground);
+  --backdrop-opacity: 0.5;
+  align-items: start;
+  padding-top: calc(10vh + var(--ion-safe-area-top, 0px));
+}
+
+ion-modal.dialog .ion-page {
+  position: relative;
+  contain: content;
+}

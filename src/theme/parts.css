@@ -178,3 +178,8 @@
   opacity: 0;
   cursor: inherit;
 }
+
+.column.tight {
+  gap: 14px;
+  padding-top: 12px;
+}

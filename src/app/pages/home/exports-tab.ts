@@ -1,9 +1,11 @@
 import { Component, computed, inject, signal } from '@angular/core';
 import { InfiniteScrollCustomEvent, IonContent, IonInfiniteScroll, IonList, NavController } from '@ionic/angular';
-import { fileTrayFullSharp, musicalNotesSharp } from 'ionicons/icons';
+import { fileTrayFullSharp, filmSharp, musicalNotesSharp } from 'ionicons/icons';
 import { MediaFactsPipe } from '../../pipes/media-facts.pipe';
 import { OutputActions } from '../../services/export/output-actions';
 import { Library } from '../../services/library/library';
+import { whileOnScreen } from '../../services/preview/on-screen';
+import { Thumbnails } from '../../services/preview/thumbnails';
 import { EmptyState } from '../../shared/ui/empty-state';
 import { HomeHeader } from './home-header';
 import { LibraryRow } from './library-row';
@@ -24,7 +26,8 @@ const PAGE_ROWS = 24;
               [name]="output.name"
               [facts]="output.media | mediaFacts: output.format"
               [date]="output.createdAt"
-              [icon]="icons.musicalNotesSharp"
+              [icon]="output.kind === 'audio' ? icons.musicalNotesSharp : icons.filmSharp"
+              [thumbnail]="output.thumbnail"
               (opened)="navigation.navigateForward(['/result', output.id])"
               [renamable]="true"
               (renamed)="actions.rename(output)"
@@ -54,7 +57,12 @@ export class ExportsTab {
       .toSorted((a, b) => b.createdAt.localeCompare(a.createdAt))
       .slice(0, this.rows()),
   );
-  protected readonly icons = { fileTrayFullSharp, musicalNotesSharp };
+  protected readonly icons = { fileTrayFullSharp, filmSharp, musicalNotesSharp };
+
+  constructor() {
+    const thumbnails = inject(Thumbnails);
+    whileOnScreen(() => thumbnails.fillIn(this.shown()));
+  }
 
   protected showMore(event: InfiniteScrollCustomEvent): void {
     this.rows.update((rows) => rows + PAGE_ROWS);

@@ -18,7 +18,13 @@ import { IonIcon, IonItem, IonItemOption, IonItemOptions, IonItemSliding } from 
         (keydown.delete)="deleted.emit()"
         (keydown.f2)="renamed.emit()"
       >
-        <div class="window" slot="start"><ion-icon [icon]="icon()" aria-hidden="true" /></div>
+        <div class="window" slot="start">
+          @if (thumbnail(); as picture) {
+            <img [src]="picture" alt="" />
+          } @else {
+            <ion-icon [icon]="icon()" aria-hidden="true" />
+          }
+        </div>
         <div class="text">
           <span class="file-name">{{ name() }}</span>
           <span class="soft counter">{{ facts() }}</span>
@@ -45,6 +51,11 @@ import { IonIcon, IonItem, IonItemOption, IonItemOptions, IonItemSliding } from 
       color: var(--signal);
       font-size: 26px;
     }
+    img {
+      width: 100%;
+      height: 100%;
+      object-fit: cover;
+    }
     .text {
       display: grid;
       padding: 8px 0;
@@ -61,6 +72,7 @@ export class LibraryRow {
   readonly date = input.required<string>();
   readonly icon = input.required<string>();
   readonly renamable = input(false);
+  readonly thumbnail = input<string | null>();
   readonly opened = output();
   readonly renamed = output();
   readonly deleted = output();

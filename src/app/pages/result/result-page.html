@@ -12,25 +12,35 @@
       }
       @if (file.error()) {
         <app-notice [failure]="{ code: 'source-gone' }" />
-      } @else if (player.failure(); as failure) {
-        <app-notice [failure]="failure" />
+      } @else if (output.kind !== 'audio') {
+        <app-video-window [player]="player" [picture]="picture()" />
+      } @else {
+        @if (player.failure(); as failure) {
+          <app-notice [failure]="failure" testId="preview-failure" />
+        }
+        <div class="window">
+          <app-scrub-area
+            [positionUs]="player.positionUs()"
+            [durationUs]="output.media.durationUs"
+            (moved)="player.seek($event)"
+          >
+            <app-waveform [levels]="levels()" [count]="bars" />
+          </app-scrub-area>
+          <app-transport
+            [playing]="player.playing()"
+            [positionUs]="player.positionUs()"
+            [durationUs]="output.media.durationUs"
+            (toggled)="player.toggle()"
+          />
+        </div>
       }
-      <div class="window">
-        <app-scrub-area
-          [positionUs]="player.positionUs()"
-          [durationUs]="output.media.durationUs"
-          (moved)="player.seek($event)"
-        >
-          <app-waveform [levels]="levels()" [count]="bars" />
-        </app-scrub-area>
-        <app-transport
-          [playing]="player.playing()"
-          [positionUs]="player.positionUs()"
-          [durationUs]="output.media.durationUs"
-          (toggled)="player.toggle()"
-        />
-      </div>
     </div>
   </ion-content>
-  <app-output-keys [file]="output" (deleted)="delete(output)" />
+  <app-output-keys [file]="output" (deleted)="delete(output)">
+    @if (output.kind !== 'audio') {
+      <button class="key" data-testid="open-in-editor" aria-label="Open in Editor" (click)="edit(output)">
+        <ion-icon [icon]="scissors" aria-hidden="true" /> Editor
+      </button>
+    }
+  </app-output-keys>
 }

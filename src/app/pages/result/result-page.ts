@@ -1,10 +1,14 @@
-import { Component, computed, effect, inject, input, resource, untracked } from '@angular/core';
-import { IonButton, IonContent, NavController } from '@ionic/angular';
+import { Component, computed, inject, input, resource } from '@angular/core';
+import { IonButton, IonContent, IonIcon, NavController } from '@ionic/angular';
+import { cutSharp } from 'ionicons/icons';
 import { MediaFactsPipe } from '../../pipes/media-facts.pipe';
+import { Prompts } from '../../services/device/prompts';
 import { OutputActions } from '../../services/export/output-actions';
 import { Outputs } from '../../services/export/outputs';
+import { Sources } from '../../services/files/sources';
 import { Library } from '../../services/library/library';
 import { Player } from '../../services/preview/player';
+import { previewOf } from '../../services/preview/preview';
 import { WAVEFORM_BARS, waveformOf } from '../../services/preview/waveform';
 import { singleClip } from '../../shared/model/composition';
 import { soundTrack } from '../../shared/model/media-info';
@@ -14,6 +18,7 @@ import { Notice } from '../../shared/ui/notice';
 import { PageHeader } from '../../shared/ui/page-header';
 import { ScrubArea } from '../../shared/ui/scrub-area';
 import { Transport } from '../../shared/ui/transport';
+import { VideoWindow } from '../../shared/ui/video-window';
 import { WaveformView } from '../../shared/ui/waveform-view';
 import { OutputKeys } from './output-keys';
 
@@ -23,12 +28,14 @@ import { OutputKeys } from './output-keys';
     FileHeading,
     IonButton,
     IonContent,
+    IonIcon,
     OutputKeys,
     MediaFactsPipe,
     Notice,
     PageHeader,
     ScrubArea,
     Transport,
+    VideoWindow,
     WaveformView,
   ],
   providers: [Player],
@@ -42,8 +49,12 @@ export class ResultPage {
   private readonly outputs = inject(Outputs);
   protected readonly player = inject(Player);
 
+  private readonly prompts = inject(Prompts);
+  private readonly sources = inject(Sources);
+
   readonly id = input.required<string>();
   protected readonly output = computed(() => this.library.outputs.get(this.id()));
+  private readonly kind = computed(() => this.output()?.kind);
   protected readonly file = resource({
     params: this.id,
     loader: async () => {
@@ -56,14 +67,25 @@ export class ResultPage {
   protected readonly bars = WAVEFORM_BARS;
   protected readonly levels = waveformOf(() => {
     const source = this.source();
-    const track = source && soundTrack(source.media);
+    const track = source && this.kind() === 'audio' && soundTrack(source.media);
     return source && track ? { source, track } : null;
   });
 
-  constructor() {
-    effect(() => {
-      const source = this.source();
-      untracked(() => source && this.player.load(singleClip('output'), { output: source }));
+  protected readonly picture = previewOf(
+    computed(() => {
+      const [source, kind] = [this.source(), this.kind()];
+      const options = { picture: kind !== 'audio', loop: kind === 'gif', mostFps: 60 };
+      return source ? { composition: singleClip(this.id()), sources: { [this.id()]: source }, ...options } : null;
+    }),
+  );
+  protected readonly scissors = cutSharp;
+
+  protected edit({ name, media }: OutputFile): Promise<boolean> {
+    return this.prompts.attempt(async () => {
+      const bytes = this.source()?.bytes;
+      if (!bytes) return;
+      const { id } = await this.sources.add({ name, origin: 'files', bytes }, media);
+      await this.navigation.navigateForward(['/edit', id]);
     });
   }
 

@@ -1,5 +1,6 @@
-import { AudioTrack, MediaInfo } from '../../shared/model/media-info';
+import { AudioTrack, MediaInfo, VideoTrack } from '../../shared/model/media-info';
 import { PcmFormat, Plan, SoundPiece } from '../../shared/planning/plan';
+import { PicturePiece } from '../../shared/planning/video-plan';
 import { ByteSource } from '../files/byte-source';
 
 export interface Source {
@@ -8,6 +9,13 @@ export interface Source {
 }
 
 export type SourcesById = Readonly<Record<string, Source>>;
+
+export interface PictureRequest extends Pick<PicturePiece, 'sourceId' | 'video' | 'decoder' | 'sampling'> {
+  readonly source: Source;
+  readonly longSide: number;
+  /** From 0 to 3: how much ffmpeg.wasm may skip in order to keep up. */
+  readonly haste: number;
+}
 
 /** A stream across threads, which makes an item only when asked for one. `next` gives null at the end. */
 export interface Feed<T> {
@@ -22,6 +30,8 @@ export interface EngineApi {
   probe(bytes: ByteSource): Promise<MediaInfo>;
   /** Writes the plan's output to `path`, and returns what that file turned out to be. */
   run(plan: Plan, sources: SourcesById, path: string, onProgress: (done: number) => void): Promise<MediaInfo>;
+  frameTimes(source: Source, video: VideoTrack): Promise<number[]>;
+  pictures(request: PictureRequest): Feed<ImageBitmap>;
   peaks(source: Source, track: AudioTrack, count: number): Feed<number[]>;
   sound(pieces: readonly SoundPiece[], pcm: PcmFormat, sources: SourcesById): Feed<Uint8Array<ArrayBuffer>>;
 }

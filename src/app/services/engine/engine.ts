@@ -1,9 +1,10 @@
 import { Injectable } from '@angular/core';
 import { proxy, releaseProxy, Remote } from 'comlink';
-import { AudioTrack, MediaInfo } from '../../shared/model/media-info';
+import { AudioTrack, MediaInfo, VideoTrack } from '../../shared/model/media-info';
 import { Capabilities, PcmFormat, Plan, SoundPiece } from '../../shared/planning/plan';
 import { ByteSource } from '../files/byte-source';
-import { EngineApi, Feed, Source, SourcesById } from './engine-api';
+import { canEncodeH264, decodableCodecs } from './device-codecs';
+import { EngineApi, Feed, PictureRequest, Source, SourcesById } from './engine-api';
 import { WorkerLink } from './worker-link';
 
 /** Past this, more encoders cost more memory than they save time. */
@@ -24,8 +25,11 @@ export class Engine {
     this.loadCore(this.spare).catch(() => undefined); // The first real call reports a failure.
   }
 
-  capabilities(): Promise<Capabilities> {
-    return Promise.resolve({ cores: Math.min(navigator.hardwareConcurrency, MOST_CORES), packetCopy: true });
+  /** What this device can do for these pictures. */
+  async capabilities(videos: readonly VideoTrack[]): Promise<Capabilities> {
+    const [decoders, encodesH264] = await Promise.all([decodableCodecs(videos), canEncodeH264()]);
+    const cores = Math.min(navigator.hardwareConcurrency, MOST_CORES);
+    return { cores, packetCopy: true, streamCopy: true, decoders, encodesH264, bitrateScale: null };
   }
 
   probe(bytes: ByteSource): Promise<MediaInfo> {
@@ -52,6 +56,14 @@ export class Engine {
       worker.end();
       this.warmUp();
     }
+  }
+
+  frameTimes(source: Source, video: VideoTrack): Promise<number[]> {
+    return this.viewer.call((api) => api.frameTimes(source, video));
+  }
+
+  pictures(request: PictureRequest, signal: AbortSignal): AsyncGenerator<ImageBitmap> {
+    return this.read((api) => api.pictures(request), signal);
   }
 
   peaks(source: Source, track: AudioTrack, count: number, signal: AbortSignal): AsyncGenerator<number[]> {

@@ -16,7 +16,7 @@ export class Planner {
   private readonly workspace = inject(Workspace);
 
   capabilities(): Promise<Capabilities> {
-    return this.engine.capabilities();
+    return this.engine.capabilities(this.library.sources.all().flatMap((source) => source.media.video ?? []));
   }
 
   plan(request: ExportRequest, device: Capabilities): Plan {

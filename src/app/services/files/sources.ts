@@ -27,6 +27,7 @@ export class Sources {
   private readonly workspace = inject(Workspace);
   /** Picked files that have no copy yet. */
   private readonly uncopied = new Map<string, ByteSource>();
+  private readonly copies = new Map<string, Promise<void>>();
   private readonly oneAtATime = pLimit(1);
 
   async add(file: PickedFile, media: MediaInfo): Promise<SourceMedia> {
@@ -43,7 +44,7 @@ export class Sources {
     await this.library.sources.put(source);
     this.uncopied.set(id, file.bytes);
     // If there can be no copy, the picked file serves for as long as this tab lives.
-    this.oneAtATime(() => this.copy(source, file.bytes)).then(release, () => undefined);
+    this.startCopy(source, file.bytes).then(release, () => undefined);
     return source;
   }
 
@@ -58,6 +59,19 @@ export class Sources {
     return Object.fromEntries(await Promise.all(ids.map(async (id) => [id, await this.open(id)] as const)));
   }
 
+  /** Resolves once the source has its workspace copy. If there was no room for one, tries again. */
+  async whenCopied(id: string): Promise<void> {
+    const [source, bytes] = [this.library.sources.get(id), this.uncopied.get(id)];
+    if (source?.uri) return;
+    if (!source || !bytes) throw new FailureError({ code: 'source-gone' });
+    await (this.copies.get(id) ?? this.startCopy(source, bytes));
+  }
+
+  /** Removes a source, unless a screen, a job or its own copying is using it, or `isNeeded` says so then. */
+  removeIfUnused(id: string, isNeeded: () => boolean): Promise<void> {
+    return ifUnused(id, async () => (isNeeded() ? undefined : this.remove(id)));
+  }
+
   /** Forgets the sources whose copy was never finished, and whose picked file went with its tab. */
   async sweep(): Promise<void> {
     for (const { id } of this.library.sources.all().filter((source) => !source.uri)) {
@@ -70,6 +84,12 @@ export class Sources {
   private async remove(id: string): Promise<void> {
     await this.workspace.remove(copyUri(id));
     await this.library.sources.remove(id);
+  }
+
+  private startCopy(source: SourceMedia, bytes: ByteSource): Promise<void> {
+    const copying = this.oneAtATime(() => this.copy(source, bytes)).finally(() => this.copies.delete(source.id));
+    this.copies.set(source.id, copying);
+    return copying;
   }
 
   private async copy(source: SourceMedia, bytes: ByteSource): Promise<void> {

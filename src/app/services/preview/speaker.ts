@@ -1,5 +1,6 @@
 import { PcmFormat } from '../../shared/planning/plan';
 import { toMicroseconds } from '../../shared/time/time-range';
+import { Clock } from './clock';
 
 export const SPEAKER_PCM: PcmFormat = { sampleRate: 48_000, channels: 2, layout: 'stereo', sampleFormat: 'f32' };
 
@@ -7,19 +8,25 @@ const LEAD_S = 0.04;
 const QUEUED_S = 1;
 
 /** Plays one stream of `SPEAKER_PCM` through Web Audio, and is the clock while it does. Make it within a user's tap. */
-export class Speaker {
+export class Speaker implements Clock {
   private readonly context = new AudioContext({ sampleRate: SPEAKER_PCM.sampleRate });
   /** The context's time for the stream's start. It moves on when the stream falls behind. */
   private zero = 0;
   private queued = 0;
 
+  constructor(
+    private readonly blocks: AsyncIterable<Uint8Array<ArrayBuffer>>,
+    private readonly signal: AbortSignal,
+  ) {
+    signal.addEventListener('abort', () => void this.context.close());
+  }
+
   get playedUs(): number {
     return toMicroseconds(Math.max(0, Math.min(this.queued, this.context.currentTime - this.zero)));
   }
 
-  /** Resolves when all of the stream has been heard, or `signal` is aborted. */
-  async play(blocks: AsyncIterable<Uint8Array<ArrayBuffer>>, signal: AbortSignal): Promise<void> {
-    signal.addEventListener('abort', () => void this.context.close());
+  async run(): Promise<void> {
+    const { blocks, signal } = this;
     const untilQueuedIs = async (seconds: number) => {
       while (!signal.aborted && this.zero + this.queued - this.context.currentTime > seconds) {
         await new Promise((resolve) => setTimeout(resolve, 30));

@@ -1,4 +1,4 @@
-export type AudioCodecId = 'mp3' | 'aac' | 'vorbis' | 'flac' | 'pcm';
+export type AudioCodecId = 'mp3' | 'aac' | 'vorbis' | 'mp2' | 'flac' | 'pcm';
 
 /** A lossy codec gets mono or stereo at one of `LOSSY_SAMPLE_RATES`; a lossless one gets the source as it is. */
 export type AudioCodec =
@@ -13,6 +13,7 @@ export const AUDIO_CODECS: Record<AudioCodecId, AudioCodec> = {
   aac: { lossless: false, maxKbps: (channels, sampleRate) => Math.floor((6 * channels * sampleRate) / 1000) },
   // libvorbis has no mode above these rates, and refuses to start.
   vorbis: { lossless: false, maxKbps: (channels) => (channels === 1 ? 240 : 500) },
+  mp2: { lossless: false, maxKbps: (channels) => 192 * channels },
   flac: { lossless: true, maxDepth: 24, bytesPerPcmByte: 0.6 },
   pcm: { lossless: true, maxDepth: 32, bytesPerPcmByte: 1 },
 };

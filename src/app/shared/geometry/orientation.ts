@@ -21,3 +21,13 @@ export function orientationOfMatrix(a: number, b: number, c: number, d: number):
 }
 
 export const toRotation = (degrees: number): Rotation => (((degrees % 360) + 360) % 360) as Rotation;
+
+/** `first`, and then `second`. A turn after a mirror goes the other way round. */
+export function compose(first: Orientation, second: Orientation): Orientation {
+  const rotation = toRotation(first.rotation + (first.mirrored ? -second.rotation : second.rotation));
+  return { rotation, mirrored: first.mirrored !== second.mirrored };
+}
+
+export const invert = (o: Orientation): Orientation => (o.mirrored ? o : { ...o, rotation: toRotation(-o.rotation) });
+export const isSideways = ({ rotation }: Orientation): boolean => rotation % 180 !== 0;
+export const isUpright = ({ rotation, mirrored }: Orientation): boolean => rotation === 0 && !mirrored;

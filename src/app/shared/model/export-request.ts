@@ -1,4 +1,5 @@
 import { AudioFormatId } from '../formats/audio-formats';
+import { ContainerId } from '../formats/containers';
 import { Composition } from './composition';
 
 export interface AudioOutput {
@@ -9,7 +10,26 @@ export interface AudioOutput {
   readonly bitrateKbps: number | 'speech';
 }
 
-export type OutputSpec = AudioOutput;
+export type Quality = 'original' | 'high' | 'medium';
+
+export interface VideoOutput {
+  readonly kind: 'video';
+  readonly container: ContainerId;
+  readonly quality: Quality;
+  /** Off, the frame rate is held to 30. */
+  readonly keepFps: boolean;
+  /** Copies the picture even if its codec is an unusual one for the container. */
+  readonly keepsCodec: boolean;
+  readonly maxBytes: number | null;
+}
+
+export interface GifOutput {
+  readonly kind: 'gif';
+  readonly width: number;
+  readonly fps: number;
+}
+
+export type OutputSpec = AudioOutput | VideoOutput | GifOutput;
 
 export interface ExportRequest {
   readonly composition: Composition;

@@ -21,6 +21,7 @@ const LIMIT: Record<keyof typeof LIMITS, FailureMessage> = {
     advice: `A merge needs two, and the limit is ${LIMITS.mergeClips}.`,
   },
   batchFiles: { title: 'Too many files', advice: `The limit is ${LIMITS.batchFiles} at a time.` },
+  gifUs: { title: 'This is too long for a GIF', advice: 'The limit is 15 seconds.' },
   sidePx: { title: 'This picture is too large', advice: `The limit is ${LIMITS.sidePx} px a side.` },
   durationUs: { title: 'This is too long', advice: 'The limit is 24 hours.' },
 };
@@ -47,6 +48,11 @@ export function describeFailure(failure: Failure): FailureMessage {
       return {
         title: 'Not enough space',
         advice: `${failure.neededBytes ? `This needs ${formatBytes(failure.neededBytes)} free. ` : ''}Delete some exports, or clear the cache in Settings.`,
+      };
+    case 'too-small':
+      return {
+        title: "It can't be made that small",
+        advice: `The smallest limit that it fits is ${Math.ceil(failure.smallestBytes / 1e5) / 10} MB. Raise the limit, or trim it in the editor.`,
       };
     case 'source-gone':
       return { title: 'The source file is gone', advice: 'It was moved, changed or deleted. Choose it again.' };

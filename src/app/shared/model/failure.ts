@@ -9,6 +9,7 @@ export type Failure =
   | { readonly code: 'no-decoder'; readonly track: 'picture' | 'sound'; readonly codec: string }
   | { readonly code: 'empty-range' }
   | { readonly code: 'no-space'; readonly neededBytes?: number }
+  | { readonly code: 'too-small'; readonly smallestBytes: number }
   | { readonly code: 'source-gone' }
   | { readonly code: 'interrupted' }
   | { readonly code: 'stalled' }

@@ -36,6 +36,8 @@ export interface VideoTrack extends Track {
   readonly pixelFormat: string | null;
   readonly colour: Colour;
   readonly interlaced: boolean;
+  /** How late ffmpeg stamps its decoded frames, in a container that stores only the order of decoding. */
+  readonly lateByUs: number;
   /** Equal for two tracks exactly when their packets can follow each other into one decoder. */
   readonly setupHash: string | null;
 }

@@ -1,4 +1,7 @@
+import { History } from '../editing/history';
 import { AudioFormatId } from '../formats/audio-formats';
+import { ContainerId } from '../formats/containers';
+import { Composition } from './composition';
 import { ExportRequest } from './export-request';
 import { Failure } from './failure';
 import { MediaInfo } from './media-info';
@@ -16,6 +19,20 @@ export interface SourceMedia {
   readonly uri: string | null;
   readonly importedAt: string;
 }
+
+export interface Project {
+  readonly id: string;
+  readonly name: string;
+  readonly kind: 'edit' | 'merge';
+  /** Its clips, their order and their edits, now and at each step that can be undone or redone. */
+  readonly history: History<Composition>;
+  /** A data URL. */
+  readonly thumbnail: string | null;
+  readonly createdAt: string;
+  readonly updatedAt: string;
+}
+
+export const LONGEST_PROJECT_NAME = 60;
 
 export type JobStatus = 'queued' | 'running' | 'succeeded' | 'failed' | 'cancelled';
 
@@ -51,11 +68,20 @@ export interface OutputFile {
   readonly sourceCutShort: boolean;
   readonly createdAt: string;
   readonly savedToPhotos: boolean;
+  /** A data URL, made when the output is first listed. */
+  readonly thumbnail?: string;
 }
 
 export interface Settings {
   readonly id: 'settings';
   readonly defaultAudioFormat: AudioFormatId;
+  readonly defaultContainer: ContainerId;
+  readonly keepFps: boolean;
 }
 
-export const DEFAULT_SETTINGS: Settings = { id: 'settings', defaultAudioFormat: 'mp3' };
+export const DEFAULT_SETTINGS: Settings = {
+  id: 'settings',
+  defaultAudioFormat: 'mp3',
+  defaultContainer: 'mp4',
+  keepFps: true,
+};

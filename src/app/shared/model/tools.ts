@@ -9,6 +9,8 @@ export interface Tool {
   readonly takes: 'one' | 'batch' | 'clips';
 }
 
+const VIDEO_TOOL = { takesAudioFiles: false, takes: 'one' } as const;
+
 export const TOOLS = {
   extractAudio: {
     title: 'Extract Audio',
@@ -17,6 +19,11 @@ export const TOOLS = {
     takesAudioFiles: true,
     takes: 'batch',
   },
+  convert: { ...VIDEO_TOOL, title: 'Convert', purpose: 'To MP4 or ten other types', slug: 'convert', takes: 'batch' },
+  gif: { ...VIDEO_TOOL, title: 'Make GIF', purpose: 'A loop of up to 15 seconds', slug: 'gif' },
+  edit: { ...VIDEO_TOOL, title: 'Edit', purpose: 'Trim, crop, turn, speed, reverse', slug: 'edit' },
+  merge: { ...VIDEO_TOOL, title: 'Merge', purpose: 'Join up to 20 clips into one', slug: 'merge', takes: 'clips' },
+  mute: { ...VIDEO_TOOL, title: 'Quick Mute', purpose: 'Silence or strip the sound', slug: 'mute', takes: 'batch' },
 } as const satisfies Record<string, Tool>;
 
 export type ToolId = keyof typeof TOOLS;

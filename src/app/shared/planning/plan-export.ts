@@ -1,16 +1,21 @@
 import { ExportRequest } from '../model/export-request';
+import { FailureError } from '../model/failure';
+import { LIMITS } from '../model/limits';
+import { durationOf, timelineOf } from '../time/timeline';
 import { bySourceId, Capabilities, MediaById, Plan } from './plan';
 import { planAudioFile } from './plan-audio-file';
+import { planGif } from './plan-gif';
+import { planVideo } from './plan-video';
 
 /** Decides how a request is carried out. Throws a `FailureError` when it can't be. */
 export function planExport({ composition, output }: ExportRequest, media: MediaById, device: Capabilities): Plan {
   const [clip] = composition.clips;
-  return planAudioFile(clip, output, bySourceId(media, clip.sourceId), device);
-}
-
-/** What is left of `device` after `plan` failed, or null when the plan used no fast route to blame. */
-export function withoutFastRoutes(plan: Plan, device: Capabilities): Capabilities | null {
-  return plan.sound.action === 'copy' && plan.sound.engine === 'packets' ? { ...device, packetCopy: false } : null;
+  if (output.kind === 'audio') return planAudioFile(clip, output, bySourceId(media, clip.sourceId), device);
+  const timeline = timelineOf(composition, (id) => bySourceId(media, id));
+  if (durationOf(timeline) > LIMITS.durationUs) throw new FailureError({ code: 'limit', limit: 'durationUs' });
+  return output.kind === 'gif'
+    ? planGif(timeline[0], output, device)
+    : planVideo(composition, timeline, output, device);
 }
 
 /** The spec's margin over the estimate, or the job's true peak if that is more. */

@@ -1,13 +1,24 @@
 import { AudioCodecId } from '../formats/audio-codecs';
 import { AudioFileType } from '../formats/audio-formats';
+import { Rotation } from '../geometry/orientation';
+import { Size } from '../geometry/rect';
 import { FailureError } from '../model/failure';
 import { AudioTrack, MediaInfo } from '../model/media-info';
 import { TimeRange } from '../time/time-range';
+import type { GifPlan, VideoPlan } from './video-plan';
 
-/** The fast routes. When one fails, it is struck and the job is planned again on ffmpeg.wasm. */
+/** What a plan may use. A route that fails is struck from here, and the job is planned again. */
 export interface Capabilities {
   readonly cores: number;
+  /** Mediabunny's reading and writing of packets. */
   readonly packetCopy: boolean;
+  /** Copying a video's tracks at all. */
+  readonly streamCopy: boolean;
+  /** The codec strings that WebCodecs decodes here. */
+  readonly decoders: readonly string[];
+  readonly encodesH264: boolean;
+  /** Set once an output has missed its size limit: how much of its budget the picture is to ask for. */
+  readonly bitrateScale: number | null;
 }
 
 export type MediaById = Readonly<Record<string, MediaInfo>>;
@@ -32,10 +43,15 @@ export const bytesPerSample = ({ channels, sampleFormat }: PcmFormat): number =>
 /** One clip's sound. */
 export interface SoundPiece {
   readonly sourceId: string;
-  readonly trackIndex: number;
+  /** Null for silence. */
+  readonly trackIndex: number | null;
   readonly range: TimeRange;
   /** Its exact length in the output. Null takes the track to its natural end. */
   readonly samples: number | null;
+  readonly speed?: number;
+  readonly reverse?: boolean;
+  /** Where it meets other sound, and so fades for a moment to avoid a click. */
+  readonly fadesAtUs?: TimeRange;
 }
 
 export interface SoundEncoding {
@@ -56,27 +72,34 @@ export interface SoundCopy {
   readonly range: TimeRange;
 }
 
-/** What the finished file must be. */
-export interface Expected {
+export interface ExpectedLength {
   readonly durationUs: number;
-  /** How far its length may fall short of, or pass, `durationUs`. */
+  /** How far it may fall short of, or pass, `durationUs`. */
   readonly shorterByUs: number;
   readonly longerByUs: number;
-  readonly sizeBytes: number;
-  readonly sound: readonly { readonly codec: string; readonly channels: number }[];
 }
 
-export interface AudioFilePlan {
-  readonly kind: 'audio';
-  readonly fileType: AudioFileType;
-  readonly sound: SoundEncoding | SoundCopy;
-  readonly recordedAt: string | null;
+/** What the finished file must be. */
+export interface Expected extends ExpectedLength {
+  readonly sizeBytes: number;
+  readonly sound: readonly { readonly codec: string; readonly channels: number; readonly reachesUs?: number }[];
+  readonly picture?: ExpectedLength & { readonly codec: string; readonly size: Size; readonly rotation: Rotation };
+}
+
+export interface PlanSummary {
   readonly expected: Expected;
   /** The most disk that the job uses at once. */
   readonly peakBytes: number;
-  readonly lossless: boolean;
   /** What the user should know before starting. */
   readonly notes: readonly string[];
 }
 
-export type Plan = AudioFilePlan;
+export interface AudioFilePlan extends PlanSummary {
+  readonly kind: 'audio';
+  readonly fileType: AudioFileType;
+  readonly sound: SoundEncoding | SoundCopy;
+  readonly recordedAt: string | null;
+  readonly lossless: boolean;
+}
+
+export type Plan = AudioFilePlan | VideoPlan | GifPlan;

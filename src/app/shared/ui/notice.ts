@@ -8,7 +8,7 @@ import { describeFailure } from '../model/failure-message';
   host: {
     '[class.failure]': 'failure()',
     '[attr.role]': "failure() ? 'alert' : 'status'",
-    '[attr.data-testid]': "failure() ? 'failure' : 'notice'",
+    '[attr.data-testid]': "testId() ?? (failure() ? 'failure' : 'notice')",
   },
   template: `
     @if (message(); as message) {
@@ -39,6 +39,8 @@ import { describeFailure } from '../model/failure-message';
 export class Notice {
   readonly failure = input<Failure>();
   readonly subject = input<string>();
+  /** For a failure that doesn't stop the screen's job. */
+  readonly testId = input<string>();
   protected readonly message = computed(() => {
     const failure = this.failure();
     return failure && describeFailure(failure);

@@ -31,7 +31,7 @@ import { formatTimecode } from '../time/timecode';
     }
     i {
       position: absolute;
-      inset-block: 0;
+      inset-block: var(--playhead-inset, 0);
       width: 2px;
       margin-left: -1px;
       background: var(--window-ink);

@@ -1,10 +1,12 @@
 import { expose, proxy, transfer } from 'comlink';
+import { Logging, LogLevel } from 'mediabunny';
 import { FailureError, failureOf } from '../../../shared/model/failure';
 import { bytesPerSample } from '../../../shared/planning/plan';
 import { EngineApi, Feed } from '../engine-api';
 import { transferFailures } from '../failure-transfer';
 import { adoptCore, compiledCore } from './ffmpeg/compiled-core';
 import { startSpares } from './ffmpeg/instances';
+import { frameTimes, previewPictures } from './preview/preview-pictures';
 import { probe } from './probe/probe';
 import { runPlan } from './run-plan';
 import { decodeSound } from './sound/decode-sound';
@@ -38,11 +40,12 @@ const api: EngineApi = {
   },
   probe,
   async run(plan, sources, path, onProgress) {
-    let reportedAt = 0;
+    let [reportedAt, most] = [0, 0];
     const file = await runPlan(plan, sources, path, (done) => {
+      most = Math.max(most, done);
       if (performance.now() - reportedAt < PROGRESS_INTERVAL_MS) return;
       reportedAt = performance.now();
-      onProgress(done);
+      onProgress(most);
     });
     return probe(file).catch((error: unknown) => {
       if (failureOf(error).code !== 'unreadable') throw error;
@@ -50,6 +53,12 @@ const api: EngineApi = {
     });
   },
   peaks: (source, track, count) => feed((signal) => peaks(source, track, count, signal)),
+  frameTimes,
+  pictures: (request) =>
+    feed(
+      (signal) => previewPictures(request, signal),
+      (picture) => [picture],
+    ),
   sound: (pieces, pcm, sources) => {
     const options = { blockSamples: pcm.sampleRate / 4, windowBytes: 4 * pcm.sampleRate * bytesPerSample(pcm) };
     return feed(
@@ -59,5 +68,7 @@ const api: EngineApi = {
   },
 };
 
+// Mediabunny warns of every codec that it doesn't know, which ffmpeg.wasm then reads.
+Logging.level = LogLevel.Errors;
 transferFailures();
 expose(api);

@@ -3,8 +3,10 @@ import { SourcesById } from '../engine-api';
 /** What every step of an export needs. */
 export interface Job {
   readonly sources: SourcesById;
-  /** How much of the step's output is done. Repeating a time tells the watchdog that work goes on. */
+  /** How much of the step's output is done. */
   readonly onTime: (us: number) => void;
+  /** Tells the watchdog that work goes on, though it has nothing to show yet. */
+  readonly stillWorking: () => void;
 }
 
 /** For work done in parts at once: gives each part its own `onTime`, and reports their weighted sum. */
@@ -18,4 +20,10 @@ export function sharedProgress(onTime: Job['onTime']): (weight?: number) => Job[
       onTime(totalUs);
     };
   };
+}
+
+/** `sharedProgress`, as a job for each part. */
+export function partsOf(job: Job): (weight?: number) => Job {
+  const newPart = sharedProgress(job.onTime);
+  return (weight) => ({ ...job, onTime: newPart(weight) });
 }

@@ -1,5 +1,7 @@
 import { Plan } from '../../../shared/planning/plan';
 import { SourcesById } from '../engine-api';
+import { makeGif } from './gif/make-gif';
+import { makeVideo } from './make-video';
 import { copySound } from './sound/copy-sound';
 import { encodeSound } from './sound/encode-sound';
 
@@ -10,7 +12,13 @@ export function runPlan(
   path: string,
   onProgress: (done: number) => void,
 ): Promise<File> {
-  const job = { sources, onTime: (us: number) => onProgress(us / plan.expected.durationUs) };
+  const job = {
+    sources,
+    onTime: (us: number) => onProgress(us / plan.expected.durationUs),
+    stillWorking: () => onProgress(0),
+  };
+  if (plan.kind === 'video') return makeVideo(plan, path, job);
+  if (plan.kind === 'gif') return makeGif(plan, path, job);
   const file = { path, muxer: plan.fileType.muxer, recordedAt: plan.recordedAt };
   return plan.sound.action === 'copy' ? copySound(plan.sound, file, job) : encodeSound(plan.sound, file, job);
 }

@@ -1,6 +1,7 @@
 import { orientationOfMatrix, UPRIGHT } from '../../../../shared/geometry/orientation';
 import { AudioTrack, Track, VideoTrack } from '../../../../shared/model/media-info';
 import { Rational, valueOf } from '../../../../shared/time/rational';
+import { frameUs } from '../../../../shared/time/sampling';
 import { SECOND_US } from '../../../../shared/time/time-range';
 import { packetTimeUs, ProbedPacket, ProbedStream } from './ffprobe';
 
@@ -47,13 +48,15 @@ function depthOf(stream: ProbedStream): AudioTrack['depth'] {
 export function describeVideo(stream: ProbedStream, track: Track, packets: readonly ProbedPacket[]): VideoTrack {
   const matrix = stream.side_data_list?.find((data) => data.displaymatrix)?.displaymatrix;
   const [a = 0, b = 0, , c = 0, d = 0] = matrix?.replace(/\d+:/g, '').trim().split(/\s+/).map(Number) ?? [];
+  const timing = frameTiming(stream, packets);
   return {
     ...track,
     width: stream.width ?? 0,
     height: stream.height ?? 0,
     pixelAspect: parseRational(stream.sample_aspect_ratio) ?? { num: 1, den: 1 },
     orientation: matrix ? orientationOfMatrix(a, b, c, d) : UPRIGHT,
-    ...frameTiming(stream, packets),
+    ...timing,
+    lateByUs: packets[0]?.pts_time === undefined ? Math.round((stream.has_b_frames ?? 0) * frameUs(timing)) : 0,
     pixelFormat: known(stream.pix_fmt),
     colour: {
       matrix: known(stream.color_space),

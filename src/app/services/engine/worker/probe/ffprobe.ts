@@ -19,6 +19,7 @@ export interface ProbedStream {
   sample_aspect_ratio?: string;
   r_frame_rate?: string;
   avg_frame_rate?: string;
+  has_b_frames?: number;
   pix_fmt?: string;
   field_order?: string;
   color_space?: string;

@@ -28,6 +28,7 @@ export const ENCODERS: Record<AudioCodecId, Encoder> = {
   mp3: { args: lossy('libmp3lame'), spliced: { splicer: mp3Splicer, packetCodec: 'mp3' } },
   aac: { args: lossy(...AAC), spliced: { splicer: aacSplicer, packetCodec: 'aac' } },
   vorbis: { args: lossy('libvorbis'), spliced: { splicer: vorbisSplicer, packetCodec: 'vorbis' } },
+  mp2: { args: lossy('mp2') },
   flac: {
     args: () => ['-c:a', 'flac', '-frame_size', String(FLAC_BLOCK_SAMPLES)],
     spliced: { splicer: flacSplicer, packetCodec: 'flac' },

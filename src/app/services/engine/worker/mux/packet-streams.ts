@@ -1,0 +1,78 @@
+import { EncodedPacket, EncodedPacketSink, InputTrack } from 'mediabunny';
+import { VideoTrack } from '../../../../shared/model/media-info';
+import { frameUs, ROUNDING_US } from '../../../../shared/time/sampling';
+import { toSeconds } from '../../../../shared/time/time-range';
+
+/** A track of an open file, the stretch of it to take, and where that goes: all in seconds. */
+export interface OpenPart {
+  readonly track: InputTrack;
+  readonly start: number;
+  readonly end: number;
+  readonly at: number;
+}
+
+const ROUNDING = toSeconds(ROUNDING_US);
+const AAC_FRAME = 1024;
+const MOST_REORDERED = 16;
+
+/** The packets of parts of a picture, one part after another. `video` is given to undo a container's rounding of its times. */
+export async function* picturePackets(
+  parts: AsyncIterable<OpenPart>,
+  video?: VideoTrack,
+): AsyncGenerator<EncodedPacket> {
+  const frame = video && !video.variableRate ? toSeconds(frameUs(video)) : null;
+  for await (const { track, start, end, at } of parts) {
+    const sink = new EncodedPacketSink(track);
+    const first = await sink.getFirstKeyPacket({ verifyKeyPackets: true });
+    if (!first) throw new Error('The picture has no key frame.');
+    // An edit list can hide frames at the start of a file, but not in the middle of one.
+    if (at > 0 && first.timestamp < start - ROUNDING) throw new Error('The clip starts between key frames.');
+    let pastEnd = 0;
+    for await (const packet of sink.packets(first, undefined, { verifyKeyPackets: true })) {
+      // What is shown before the first key frame needs frames that the file doesn't have.
+      if (packet.timestamp < first.timestamp) continue;
+      const exact = frame
+        ? first.timestamp + Math.round((packet.timestamp - first.timestamp) / frame) * frame
+        : Infinity;
+      const onGrid = frame !== null && Math.abs(exact - packet.timestamp) <= ROUNDING;
+      const timestamp = (onGrid ? exact : packet.timestamp) - start + at;
+      const placed = packet.clone({
+        timestamp,
+        duration: onGrid && packet.duration < frame * 1.5 ? frame : packet.duration,
+      });
+      if (packet.timestamp < end - ROUNDING) {
+        if (pastEnd > 0) throw new Error('The clip ends on a frame that needs a later one.');
+        yield placed;
+      } else if (++pastEnd > MOST_REORDERED) break;
+    }
+  }
+}
+
+/**
+ * The packets of parts of an AAC track. Each starts where the one before ends, unless the file has a real gap there.
+ * At a join, packets are taken or left so that the sound stays within half a packet of its picture.
+ */
+export async function* soundPackets(parts: AsyncIterable<OpenPart>, sampleRate: number): AsyncGenerator<EncodedPacket> {
+  let cursor: number | null = null;
+  let joining = false;
+  for await (const { track, start, end, at } of parts) {
+    const length = await aacFrameSeconds(track, sampleRate);
+    for await (const packet of new EncodedPacketSink(track).packets()) {
+      const wanted = packet.timestamp - start + at;
+      if (packet.timestamp >= end) break;
+      if (joining && cursor !== null && wanted < cursor - length / 2) continue;
+      joining = false;
+      const timestamp: number =
+        cursor === null || wanted > cursor + length * 0.75 ? wanted : Math.min(cursor, wanted + length * 0.75);
+      yield packet.clone({ timestamp, duration: Math.min(length, end - packet.timestamp) });
+      cursor = timestamp + length;
+    }
+    joining = true;
+  }
+}
+
+/** HE-AAC's frames are twice as long, and only the packets' times say for sure which kind a track is. */
+async function aacFrameSeconds(track: InputTrack, sampleRate: number): Promise<number> {
+  const { averagePacketRate } = await track.computePacketStats(16);
+  return ((sampleRate / averagePacketRate > 1.5 * AAC_FRAME ? 2 : 1) * AAC_FRAME) / sampleRate;
+}

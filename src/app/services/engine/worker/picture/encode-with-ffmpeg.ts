@@ -1,0 +1,133 @@
+import { pMapIterable } from 'p-map';
+import { VideoCodecId } from '../../../../shared/formats/containers';
+import { bySourceId } from '../../../../shared/planning/plan';
+import { PictureEncoding, PicturePiece } from '../../../../shared/planning/video-plan';
+import { valueOf } from '../../../../shared/time/rational';
+import { EvenSampling, isEven } from '../../../../shared/time/sampling';
+import { SECOND_US } from '../../../../shared/time/time-range';
+import { writeFile } from '../../../files/worker/disk-file';
+import { freeBytes } from '../../../files/worker/free-bytes';
+import { seconds } from '../ffmpeg/arguments';
+import { inputPath } from '../ffmpeg/protocol';
+import { ffmpegToBytes, FfmpegRun } from '../ffmpeg/run-ffmpeg';
+import { concatBytes } from '../io/concat-bytes';
+import { Job, partsOf } from '../job';
+import { samplingArgs, shapingFilters } from './ffmpeg-filters';
+import { piecePlanes } from './piece-frames';
+
+/** The pieces' timestamps start here, so that none is negative. */
+const STAGED_ZERO_US = 10 * SECOND_US;
+
+type PieceInput = Pick<FfmpegRun, 'inputs'> & { input: string[]; filters: string[] };
+
+/** Each spends what the picture needs, up to the bitrate; given a budget, it spends that. No frame is reordered. */
+const ENCODER_ARGS: Record<VideoCodecId, (encoding: PictureEncoding) => string[]> = {
+  // The fastest preset, with the two tools that save most. `stitchable` gives every piece the same headers.
+  h264: ({ bitsPerSecond, fillsBitrate }) => [
+    ...['-c:v', 'libx264', '-preset', 'ultrafast', '-x264-params', 'cabac=1:deblock=0,0:stitchable=1:vbv-init=0.5'],
+    ...(fillsBitrate ? ['-b:v', `${bitsPerSecond}`] : ['-crf', '18']),
+    ...['-maxrate', `${Math.round(bitsPerSecond * (fillsBitrate ? 1.3 : 1))}`, '-bufsize', `${bitsPerSecond}`],
+  ],
+  mpeg4: ({ bitsPerSecond }) => ['-c:v', 'mpeg4', '-b:v', `${bitsPerSecond}`, '-bt', `${bitsPerSecond}`, '-qmin', '2'],
+  mpeg2video: ({ bitsPerSecond }) => [
+    '-c:v',
+    'mpeg2video',
+    '-b:v',
+    `${bitsPerSecond}`,
+    '-bt',
+    `${bitsPerSecond}`,
+    '-qmin',
+    '2',
+  ],
+};
+
+/** Encodes the pieces side by side with ffmpeg.wasm, into a transport stream: its pieces join by being put end to end. */
+export function encodeWithFfmpeg(encoding: PictureEncoding, path: string, job: Job): Promise<File> {
+  const newPart = partsOf(job);
+  const encode = (piece: PicturePiece) => encodePiece(piece, encoding, newPart());
+  return writeFile(path, async (write) => {
+    let position = 0;
+    for await (const data of pMapIterable(encoding.pieces, encode, {
+      concurrency: encoding.lanes,
+      backpressure: encoding.lanes + 2,
+    })) {
+      write({ data, position });
+      position += data.length;
+      freeBytes(data);
+    }
+  });
+}
+
+async function encodePiece(piece: PicturePiece, encoding: PictureEncoding, job: Job): Promise<Uint8Array<ArrayBuffer>> {
+  const { sampling } = piece;
+  const { frameRate, colour } = encoding;
+  const rate = `${frameRate.num}/${frameRate.den}`;
+  const { inputs, input, filters } =
+    piece.decoder === 'device' && isEven(sampling)
+      ? await decodedInput({ ...piece, sampling }, encoding, job)
+      : await storedInput(piece, encoding, job);
+  const timing = isEven(sampling) ? ['-r', rate] : ['-r', rate, '-enc_time_base', '1/90000'];
+  const tags = {
+    '-colorspace': colour.matrix,
+    '-color_primaries': colour.primaries,
+    '-color_trc': colour.transfer,
+    '-color_range': colour.fullRange ? 'pc' : 'tv',
+  };
+  const args = [
+    ...input,
+    ...[
+      '-vf',
+      [...filters, ...(isEven(sampling) ? [`settb=${frameRate.den}/${frameRate.num}`, 'setpts=N'] : [])].join(),
+    ],
+    ...timing,
+    ...ENCODER_ARGS[encoding.codec](encoding),
+    ...['-bf', '0', '-g', String(Math.ceil(valueOf(frameRate) * (encoding.codec === 'mpeg2video' ? 0.5 : 4)))],
+    ...Object.entries(tags).flatMap(([option, value]) => (value ? [option, value] : [])),
+    ...[
+      '-output_ts_offset',
+      seconds(STAGED_ZERO_US + piece.atUs),
+      '-mpegts_copyts',
+      '1',
+      '-mpegts_flags',
+      'initial_discontinuity',
+      '-f',
+      'mpegts',
+    ],
+  ];
+  return ffmpegToBytes({ args, inputs, onTime: job.onTime });
+}
+
+async function storedInput(
+  { sourceId, video, sampling, geometry }: PicturePiece,
+  { colour }: PictureEncoding,
+  job: Job,
+): Promise<PieceInput> {
+  const source = bySourceId(job.sources, sourceId);
+  const { input, filters } = await samplingArgs(source, video, sampling);
+  const reversing = isEven(sampling) && sampling.stepUs < 0 ? ['reverse'] : [];
+  return {
+    inputs: [source.bytes],
+    input,
+    filters: [...filters, ...shapingFilters(video, geometry, colour), ...reversing],
+  };
+}
+
+/** For a codec that only the device decodes. */
+async function decodedInput(
+  piece: PicturePiece<EvenSampling>,
+  encoding: PictureEncoding,
+  job: Job,
+): Promise<PieceInput> {
+  const frames = [];
+  let size = '';
+  for await (const { data, width, height } of piecePlanes(piece, encoding, job)) {
+    frames.push(data.slice());
+    size = `${width}x${height}`;
+  }
+  const input = ['-f', 'rawvideo', '-s', size, '-i', inputPath(0), '-vsync', 'passthrough'];
+  return {
+    inputs: [concatBytes(frames)],
+    input,
+    filters: [`scale=${encoding.size.width}:${encoding.size.height}`, 'setsar=1'],
+  };
+}

@@ -1,0 +1,93 @@
+import { Colour } from '../../../../shared/model/media-info';
+import { bySourceId } from '../../../../shared/planning/plan';
+import { REVERSE_BYTES } from '../../../../shared/planning/plan-picture-encoding';
+import { PictureEncoding, PicturePiece } from '../../../../shared/planning/video-plan';
+import { EvenSampling, frameUs, isEven, Sampling } from '../../../../shared/time/sampling';
+import { freeBytes } from '../../../files/worker/free-bytes';
+import { openInput } from '../io/packet-io';
+import { Job } from '../job';
+import { backwards } from './backwards';
+import { deviceFrames } from './device-frames';
+import { ffmpegFrames } from './ffmpeg-frames';
+import { FrameShaper } from './frame-shaper';
+import { planeBytes, Planes } from './planes';
+
+/** FFmpeg and WebCodecs share these names. One that WebCodecs doesn't know is left unsaid. */
+export function colorSpaceOf({ matrix, primaries, transfer, fullRange }: Colour): VideoColorSpaceInit {
+  const among = <T extends string>(value: string | null, ...known: T[]) => known.find((name) => name === value);
+  return {
+    matrix: among(matrix, 'bt709', 'bt470bg', 'smpte170m'),
+    primaries: among(primaries, 'bt709', 'bt470bg', 'smpte170m'),
+    transfer: among(transfer, 'bt709', 'smpte170m', 'iec61966-2-1'),
+    fullRange,
+  };
+}
+
+/** A piece's frames as planes, in the order of the output. Each is good until the next is asked for. */
+export async function* piecePlanes(
+  piece: PicturePiece<EvenSampling>,
+  encoding: PictureEncoding,
+  job: Job,
+): AsyncGenerator<Planes> {
+  const source = bySourceId(job.sources, piece.sourceId);
+  const shaper = new FrameShaper(piece.video, piece.geometry, encoding.colour);
+  using input = piece.decoder === 'device' ? openInput(source.bytes) : null;
+
+  async function* forwards(sampling: Sampling): AsyncGenerator<Planes> {
+    if (input) {
+      for await (const { frame } of deviceFrames(input, source.media, piece.video, sampling))
+        yield await shaper.planes(frame);
+    } else {
+      const frames = ffmpegFrames(source, { ...piece, sampling }, encoding.colour, { onTime: job.stillWorking });
+      for await (const data of frames) yield { ...piece.geometry.output, data };
+    }
+  }
+
+  const mostHeld = REVERSE_BYTES / encoding.lanes / planeBytes(input ? piece.geometry.crop : encoding.size);
+  for await (const planes of piece.sampling.stepUs < 0
+    ? backwards(piece.sampling, mostHeld, forwards)
+    : forwards(piece.sampling)) {
+    yield planes;
+    if (input) shaper.recycle(planes);
+    else freeBytes(planes.data);
+  }
+  shaper.free();
+}
+
+/** A piece's frames for the device's encoder, with their times in the output. */
+export async function* pieceFrames(
+  piece: PicturePiece,
+  encoding: PictureEncoding,
+  job: Job,
+): AsyncGenerator<VideoFrame> {
+  const { sampling } = piece;
+  const colorSpace = colorSpaceOf(encoding.colour);
+  const duration = Math.round(frameUs(encoding));
+  let index = 0;
+  const timing = (offsetUs = 0) => {
+    const intoUs = isEven(sampling) ? index++ * frameUs(encoding) : offsetUs;
+    job.onTime(intoUs);
+    return { timestamp: Math.round(piece.atUs + intoUs), duration };
+  };
+  const fromPlanes = ({ data, width, height }: Planes, offsetUs?: number) =>
+    new VideoFrame(data, { format: 'I420', codedWidth: width, codedHeight: height, colorSpace, ...timing(offsetUs) });
+
+  if (isEven(sampling) && (piece.decoder === 'ffmpeg' || sampling.stepUs < 0)) {
+    for await (const planes of piecePlanes({ ...piece, sampling }, encoding, job)) yield fromPlanes(planes);
+    return;
+  }
+  const source = bySourceId(job.sources, piece.sourceId);
+  using input = openInput(source.bytes);
+  const shaper = new FrameShaper(piece.video, piece.geometry, encoding.colour);
+  for await (const { frame, offsetUs } of deviceFrames(input, source.media, piece.video, sampling)) {
+    const visibleRect = shaper.visibleRect(frame);
+    if (visibleRect) {
+      yield new VideoFrame(frame, { visibleRect, ...timing(offsetUs) });
+    } else {
+      const planes = await shaper.planes(frame);
+      yield fromPlanes(planes, offsetUs);
+      shaper.recycle(planes);
+    }
+  }
+  shaper.free();
+}
