@@ -1,6 +1,6 @@
 import { Component, computed, inject, input } from '@angular/core';
 import { IonContent } from '@ionic/angular';
-import { SourcesHeadingPipe } from '../../pipes/sources-heading.pipe';
+import { MediaFactsPipe } from '../../pipes/media-facts.pipe';
 import { ExportForm } from '../../services/export/export-form';
 import { screenSources } from '../../services/files/screen-sources';
 import { Library } from '../../services/library/library';
@@ -11,21 +11,23 @@ import { singleClip } from '../../shared/model/composition';
 import { FileHeading } from '../../shared/ui/file-heading';
 import { formValue } from '../../shared/ui/form-value';
 import { PageHeader } from '../../shared/ui/page-header';
+import { SourcesHeading } from '../../shared/ui/sources-heading';
 import { StartBar } from '../../shared/ui/start-bar';
 import { VideoChoices, videoChoicesForm, videoOutputOf } from '../../shared/ui/video-choices';
 import { VideoWindow } from '../../shared/ui/video-window';
 
 @Component({
   selector: 'app-convert-page',
-  imports: [FileHeading, IonContent, PageHeader, SourcesHeadingPipe, StartBar, VideoChoices, VideoWindow],
+  imports: [FileHeading, IonContent, PageHeader, MediaFactsPipe, SourcesHeading, StartBar, VideoChoices, VideoWindow],
   providers: [Player],
   template: `
     <app-page-header heading="Convert" />
     <ion-content>
       <div class="column tight">
-        @let heading = sources.records() | sourcesHeading;
-        <app-file-heading [name]="heading.name" [facts]="heading.facts" />
-        @if (sources.records().length === 1) {
+        @if (sources.records().length > 1) {
+          <app-sources-heading [sources]="sources.records()" />
+        } @else {
+          <app-file-heading [name]="sources.first().fileName" [facts]="sources.first().media | mediaFacts" />
           <app-video-window [player]="player" [picture]="picture()" />
         }
         <app-video-choices [form]="form" [choices]="choices()" />
@@ -34,6 +36,7 @@ import { VideoWindow } from '../../shared/ui/video-window';
     <app-start-bar
       action="Convert"
       [plan]="job.plan()"
+      [batch]="job.batch()"
       [failure]="job.failure()"
       [disabled]="job.starting() || form.invalid"
       (started)="job.start()"

@@ -1,7 +1,7 @@
 import { Component, computed, inject, input } from '@angular/core';
 import { FormControl } from '@angular/forms';
 import { IonContent } from '@ionic/angular';
-import { SourcesHeadingPipe } from '../../pipes/sources-heading.pipe';
+import { MediaFactsPipe } from '../../pipes/media-facts.pipe';
 import { ExportForm } from '../../services/export/export-form';
 import { screenSources } from '../../services/files/screen-sources';
 import { Player } from '../../services/preview/player';
@@ -14,20 +14,22 @@ import { Choice, ChoiceKeys } from '../../shared/ui/choice';
 import { FileHeading } from '../../shared/ui/file-heading';
 import { formValue } from '../../shared/ui/form-value';
 import { PageHeader } from '../../shared/ui/page-header';
+import { SourcesHeading } from '../../shared/ui/sources-heading';
 import { StartBar } from '../../shared/ui/start-bar';
 import { VideoWindow } from '../../shared/ui/video-window';
 
 @Component({
   selector: 'app-mute-page',
-  imports: [ChoiceKeys, FileHeading, IonContent, PageHeader, SourcesHeadingPipe, StartBar, VideoWindow],
+  imports: [ChoiceKeys, FileHeading, IonContent, PageHeader, MediaFactsPipe, SourcesHeading, StartBar, VideoWindow],
   providers: [Player],
   template: `
     <app-page-header heading="Quick Mute" />
     <ion-content>
       <div class="column tight">
-        @let heading = sources.records() | sourcesHeading;
-        <app-file-heading [name]="heading.name" [facts]="heading.facts" />
-        @if (sources.records().length === 1) {
+        @if (sources.records().length > 1) {
+          <app-sources-heading [sources]="sources.records()" />
+        } @else {
+          <app-file-heading [name]="sources.first().fileName" [facts]="sources.first().media | mediaFacts" />
           <app-video-window [player]="player" [picture]="picture()" />
         }
         <app-choice legend="Sound" [choices]="modes" [control]="control" />
@@ -37,6 +39,7 @@ import { VideoWindow } from '../../shared/ui/video-window';
     <app-start-bar
       [action]="mode() === 'mute' ? 'Mute' : 'Strip the sound'"
       [plan]="job.plan()"
+      [batch]="job.batch()"
       [failure]="job.failure()"
       [disabled]="job.starting()"
       (started)="job.start()"
