@@ -28,6 +28,8 @@ test('forty mixed files, two of them bad, become 38 MP3s and two named failures,
   await expect(row(app, 'broken.mp4')).toContainText("This file can't be read");
   await expect(app.get('retry')).toHaveCount(0);
 
+  expect((await app.storedFiles('sources')).length).toBeLessThan(10);
+
   const saved = await app.saveAll(38);
   expect(saved.map((path) => basename(path)).sort()).toEqual(good.map((_, n) => `lecture ${n}.mp3`).sort());
   for (const path of saved) {
@@ -89,4 +91,22 @@ test('a full disk pauses a batch, loses nothing, and lets it go on', async ({ ap
   const [first, second] = (await app.saveAll(3)).sort((a, b) => basename(a).localeCompare(basename(b))).toSpliced(1, 1);
   expectLength(first, 1);
   expectLength(second, 120, 0);
+});
+
+test('Convert and Quick Mute take a batch too, and name a file that has no picture', async ({ app }) => {
+  const files = [video('a.mkv', 1), fixture('song.mp3', sound(1, [tone(440)])), video('b.mov', 1)];
+  for (const [tool, choice, names, tracks] of [
+    ['convert', 'format-flv', ['a.flv', 'b.flv'], 1],
+    ['mute', 'audio-remove', ['a.mkv', 'b.mov'], 0],
+  ]) {
+    await app.openSeveral(tool, files);
+    await expect(app.get('skipped')).toContainText('song.mp3: This file has no picture');
+    await app.tap(choice, 'start');
+    await expect(app.get('tally')).toHaveText('2 of 3 done, 1 failed');
+    const saved = await app.saveAll(2);
+    expect(saved.map((path) => basename(path))).toEqual(names);
+    for (const { video, audio } of saved.map((path) => ffprobe(path)))
+      expect([video.length, audio.length]).toEqual([1, tracks]);
+    await app.tap('done');
+  }
 });

@@ -50,6 +50,7 @@
       @if (takesBitrate()) {
         <app-bitrate-picker [kbps]="form.controls.bitrateKbps" [speech]="form.controls.speech" />
       }
+      <app-label-fields [sources]="sources.records()" [fileTypes]="fileTypes()" (changed)="labels.set($event)" />
     }
   </div>
 </ion-content>

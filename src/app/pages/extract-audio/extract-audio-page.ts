@@ -1,4 +1,4 @@
-import { Component, computed, effect, inject, input, linkedSignal, untracked, viewChild } from '@angular/core';
+import { Component, computed, effect, inject, input, linkedSignal, signal, untracked, viewChild } from '@angular/core';
 import { NonNullableFormBuilder } from '@angular/forms';
 import { IonContent } from '@ionic/angular';
 import { MediaFactsPipe } from '../../pipes/media-facts.pipe';
@@ -28,6 +28,7 @@ import { TrimFields } from '../../shared/ui/trim-fields';
 import { TrimSlider } from '../../shared/ui/trim-slider';
 import { WaveformView } from '../../shared/ui/waveform-view';
 import { BitratePicker } from './bitrate-picker';
+import { LabelChoices, LabelFields } from './label-fields';
 
 type Format = AudioOutput['format'];
 
@@ -45,6 +46,7 @@ const SHORTEST_US = 50_000;
     ChoiceKeys,
     FileHeading,
     IonContent,
+    LabelFields,
     MediaFactsPipe,
     PageHeader,
     ScrubArea,
@@ -106,10 +108,16 @@ export class ExtractAudioPage {
     return source && track ? { source, track } : null;
   });
 
+  protected readonly labels = signal<LabelChoices | null>(null);
   protected readonly job = new ExportForm(
     computed(() => {
       const { format, bitrateKbps, speech } = this.choices();
-      const output: AudioOutput = { kind: 'audio', format, bitrateKbps: speech ? 'speech' : bitrateKbps };
+      const output: AudioOutput = {
+        kind: 'audio',
+        format,
+        bitrateKbps: speech ? 'speech' : bitrateKbps,
+        ...this.labels(),
+      };
       return this.sources.records().map(({ id, fileName }) => ({
         tool: 'extractAudio',
         name: stemOf(fileName),
@@ -118,6 +126,8 @@ export class ExtractAudioPage {
       }));
     }),
   );
+
+  protected readonly fileTypes = computed(() => this.job.plans().map((plan) => plan.fileType));
 
   constructor() {
     effect(() => this.form.controls.audioTrack.setValue(soundTrack(this.source().media)?.index ?? -1));

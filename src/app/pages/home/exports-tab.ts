@@ -7,6 +7,7 @@ import { Library } from '../../services/library/library';
 import { whileOnScreen } from '../../services/preview/on-screen';
 import { Thumbnails } from '../../services/preview/thumbnails';
 import { EmptyState } from '../../shared/ui/empty-state';
+import { RenameDialog } from '../../shared/ui/rename-dialog';
 import { HomeHeader } from './home-header';
 import { LibraryRow } from './library-row';
 
@@ -14,7 +15,7 @@ const PAGE_ROWS = 24;
 
 @Component({
   selector: 'app-exports-tab',
-  imports: [EmptyState, HomeHeader, IonContent, IonInfiniteScroll, IonList, LibraryRow, MediaFactsPipe],
+  imports: [EmptyState, HomeHeader, IonContent, IonInfiniteScroll, IonList, LibraryRow, MediaFactsPipe, RenameDialog],
   template: `
     <app-home-header heading="Exports" />
     <ion-content>
@@ -30,7 +31,7 @@ const PAGE_ROWS = 24;
               [thumbnail]="output.thumbnail"
               (opened)="navigation.navigateForward(['/result', output.id])"
               [renamable]="true"
-              (renamed)="actions.rename(output)"
+              (renamed)="renaming.open(output)"
               (deleted)="actions.delete(output)"
             />
           }
@@ -44,6 +45,7 @@ const PAGE_ROWS = 24;
         (ionInfinite)="showMore($event)"
       />
     </ion-content>
+    <app-rename-dialog #renaming (renamed)="actions.rename($event.file, $event.name)" />
   `,
   styles: 'ion-list { max-width: var(--column); margin: 0 auto; }',
 })

@@ -39,7 +39,9 @@ const LAMPS: Record<JobStatus, string> = {
         <span class="soft counter">{{ file.media | mediaFacts: file.format }}</span>
       } @else if (message(); as message) {
         <span class="error">{{ message.title }}</span>
-        <span class="soft">{{ message.advice }}</span>
+        @if (job().failure?.code !== 'no-audio') {
+          <span class="soft">{{ message.advice }}</span>
+        }
       } @else {
         <span class="soft">
           {{ job().status | jobStatus }} {{ job().status === 'running' ? (job().progress | percent) : '' }}

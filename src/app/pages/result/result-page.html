@@ -5,7 +5,7 @@
   <ion-content>
     <div class="column" data-testid="result">
       <app-file-heading [name]="output.name" [facts]="output.media | mediaFacts: output.format">
-        <button class="key" data-testid="rename" (click)="actions.rename(output)">Rename</button>
+        <button class="key" data-testid="rename" (click)="renaming.open(output)">Rename</button>
       </app-file-heading>
       @if (output.sourceCutShort) {
         <app-notice>The source was cut short. This is all of it that plays.</app-notice>
@@ -43,4 +43,5 @@
       </button>
     }
   </app-output-keys>
+  <app-rename-dialog #renaming (renamed)="actions.rename($event.file, $event.name)" />
 }

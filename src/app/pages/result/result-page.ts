@@ -16,6 +16,7 @@ import { OutputFile } from '../../shared/model/records';
 import { FileHeading } from '../../shared/ui/file-heading';
 import { Notice } from '../../shared/ui/notice';
 import { PageHeader } from '../../shared/ui/page-header';
+import { RenameDialog } from '../../shared/ui/rename-dialog';
 import { ScrubArea } from '../../shared/ui/scrub-area';
 import { Transport } from '../../shared/ui/transport';
 import { VideoWindow } from '../../shared/ui/video-window';
@@ -33,6 +34,7 @@ import { OutputKeys } from './output-keys';
     MediaFactsPipe,
     Notice,
     PageHeader,
+    RenameDialog,
     ScrubArea,
     Transport,
     VideoWindow,

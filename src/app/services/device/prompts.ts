@@ -54,31 +54,6 @@ export class Prompts {
     return (await alert.onWillDismiss()).role === 'destructive';
   }
 
-  /** Asks for a line of text, until `problemWith` finds none in it. Null when the user cancels. */
-  async ask(
-    header: string,
-    label: string,
-    value: string,
-    problemWith: (text: string) => string | null,
-  ): Promise<string | null> {
-    const accept = ({ text }: { text: string }) => !(alert.message = problemWith(text) ?? undefined);
-    const alert: HTMLIonAlertElement = await this.alerts.create({
-      header,
-      backdropDismiss: false,
-      inputs: [{ name: 'text', value, placeholder: label, attributes: { 'aria-label': label, dir: 'auto' } }],
-      buttons: [
-        { text: 'Cancel', role: 'cancel' },
-        { text: header, role: 'confirm', handler: accept },
-      ],
-    });
-    await alert.present();
-    const field = alert.querySelector('input');
-    field?.focus();
-    field?.select();
-    const { role, data } = await alert.onWillDismiss<{ values: { text: string } }>();
-    return role === 'confirm' ? (data?.values.text ?? null) : null;
-  }
-
   private async cover(message: string, until: Promise<unknown>): Promise<void> {
     const loader = await this.loaders.create({ message, spinner: 'lines-sharp' });
     await loader.present();

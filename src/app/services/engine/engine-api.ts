@@ -32,6 +32,7 @@ export interface EngineApi {
   run(plan: Plan, sources: SourcesById, path: string, onProgress: (done: number) => void): Promise<MediaInfo>;
   frameTimes(source: Source, video: VideoTrack): Promise<number[]>;
   pictures(request: PictureRequest): Feed<ImageBitmap>;
+  cover(source: Source, atUs: number | null): Promise<Uint8Array<ArrayBuffer> | null>;
   peaks(source: Source, track: AudioTrack, count: number): Feed<number[]>;
   sound(pieces: readonly SoundPiece[], pcm: PcmFormat, sources: SourcesById): Feed<Uint8Array<ArrayBuffer>>;
 }

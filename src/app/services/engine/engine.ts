@@ -66,6 +66,10 @@ export class Engine {
     return this.read((api) => api.pictures(request), signal);
   }
 
+  cover(source: Source, atUs: number | null): Promise<Uint8Array<ArrayBuffer> | null> {
+    return this.viewer.call((api) => api.cover(source, atUs));
+  }
+
   peaks(source: Source, track: AudioTrack, count: number, signal: AbortSignal): AsyncGenerator<number[]> {
     return this.read((api) => api.peaks(source, track, count), signal);
   }

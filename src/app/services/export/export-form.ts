@@ -42,7 +42,7 @@ export class ExportForm {
     });
     return [...planned, ...this.unread().map((job) => ({ job }))];
   });
-  private readonly plans = computed(() => this.outcomes().flatMap(({ plan }) => plan ?? []));
+  readonly plans = computed(() => this.outcomes().flatMap(({ plan }) => plan ?? []));
 
   /** For a batch, the plan of its first good file. */
   readonly plan = computed(() => this.plans()[0] ?? null);

@@ -6,6 +6,7 @@ import { canRetry, replacedJobs } from '../../shared/model/queue-rules';
 import { ExportJob, isPending } from '../../shared/model/records';
 import { Lifecycle } from '../device/lifecycle';
 import { markAllInUse, Release } from '../files/locks';
+import { Sources } from '../files/sources';
 import { Library } from '../library/library';
 import { JobRunner } from './job-runner';
 
@@ -30,9 +31,11 @@ const now = () => new Date().toISOString();
 /** Runs jobs one at a time, in the order given, and keeps their records. */
 @Injectable({ providedIn: 'root' })
 export class ExportQueue {
-  private readonly jobs = inject(Library).jobs;
+  private readonly library = inject(Library);
+  private readonly jobs = this.library.jobs;
   private readonly lifecycle = inject(Lifecycle);
   private readonly runner = inject(JobRunner);
+  private readonly sources = inject(Sources);
   private readonly entries = new Map<string, Entry>();
   private readonly waiting$ = new Subject<Entry>();
   /** The jobs whose turn came while their batch was paused. */
@@ -130,6 +133,7 @@ export class ExportQueue {
     if (job.inBatch && this.pausedBy()) return void this.held.push(entry);
     try {
       await this.update(id, { status: 'running', startedAt: now() });
+      if (job.inBatch) await this.dropSpentSources();
       await this.runner.run(job, (done) => this.showProgress(id, done), cancellation.signal);
       await this.finish(entry, { status: 'succeeded', progress: 1 });
     } catch (error) {
@@ -138,6 +142,15 @@ export class ExportQueue {
       else if (job.inBatch && failure.code === 'no-space') await this.pauseAt(entry, failure);
       else await this.finish(entry, { status: 'failed', failure });
     }
+  }
+
+  /** The workspace copies of a long batch would otherwise take the space that its outputs need. */
+  private async dropSpentSources(): Promise<void> {
+    const done = this.jobs.all().filter((job) => job.inBatch && job.status === 'succeeded');
+    const spent = done
+      .flatMap((job) => sourceIdsOf(job.request.composition))
+      .filter((id) => this.library.sources.get(id));
+    await Promise.allSettled(spent.map((id) => this.sources.removeIfUnused(id, () => false)));
   }
 
   private async pauseAt(entry: Entry, failure: Failure): Promise<void> {

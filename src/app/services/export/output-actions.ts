@@ -20,10 +20,9 @@ export class OutputActions {
     return this.prompts.attempt(() => this.delivery.share(outputs));
   }
 
-  async rename({ id, name, format }: OutputFile): Promise<boolean> {
-    const stem = (text: string) => withoutExtension(text.trim(), format).trim();
-    const typed = await this.prompts.ask('Rename', 'Name', stem(name), (text) => (stem(text) ? null : 'Type a name.'));
-    return typed !== null && this.prompts.attempt(() => this.outputs.rename(id, stem(typed)));
+  /** The extension stays, whether or not it was typed. */
+  rename({ id, format }: OutputFile, name: string): Promise<boolean> {
+    return this.prompts.attempt(() => this.outputs.rename(id, withoutExtension(name, format) || name));
   }
 
   async delete(output: OutputFile): Promise<boolean> {

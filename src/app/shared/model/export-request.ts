@@ -1,6 +1,7 @@
 import { AudioFormatId } from '../formats/audio-formats';
 import { ContainerId } from '../formats/containers';
 import { Composition } from './composition';
+import { Tags } from './media-info';
 
 export interface AudioOutput {
   readonly kind: 'audio';
@@ -8,6 +9,10 @@ export interface AudioOutput {
   readonly format: AudioFormatId | 'original';
   /** `speech` is mono, at a low bitrate. Lossless formats ignore this. */
   readonly bitrateKbps: number | 'speech';
+  /** These take the place of the source's. */
+  readonly tags?: Partial<Tags>;
+  /** The source's own unless said otherwise. A frame's place runs from 0 to 1. */
+  readonly cover?: 'own' | 'none' | { readonly frameAt: number };
 }
 
 export type Quality = 'original' | 'high' | 'medium';

@@ -7,6 +7,7 @@ import { LIMITS } from '../model/limits';
 import { AudioTrack, MediaInfo, soundTrack } from '../model/media-info';
 import { intersect, lengthUs, TimeRange, toSamples, toSeconds } from '../time/time-range';
 import { AudioFilePlan, Capabilities, SoundEncoding } from './plan';
+import { planLabels } from './plan-labels';
 import { encodedCodec, encodedSoundBytes, lossyPcm, pcmFormatFor, reachableKbps } from './plan-sound';
 
 /** Codec delay and padding, at the lowest sample rates. */
@@ -25,7 +26,8 @@ export function planAudioFile(clip: Clip, output: AudioOutput, media: MediaInfo,
   const route = naturalType
     ? copyRoute(clip, track, intersect(range, track), naturalType, device)
     : encodeRoute(clip, track, range, output, device);
-  return { kind: 'audio', recordedAt: media.recordedAt, peakBytes: route.expected.sizeBytes, ...route };
+  const labels = planLabels(clip.sourceId, output, media, route.fileType);
+  return { kind: 'audio', labels, recordedAt: media.recordedAt, peakBytes: route.expected.sizeBytes, ...route };
 }
 
 function requireSound(media: MediaInfo, chosenIndex: number | null): AudioTrack {

@@ -5,6 +5,7 @@ import { Size } from '../geometry/rect';
 import { FailureError } from '../model/failure';
 import { AudioTrack, MediaInfo } from '../model/media-info';
 import { TimeRange } from '../time/time-range';
+import type { Labels } from './plan-labels';
 import type { GifPlan, VideoPlan } from './video-plan';
 
 /** What a plan may use. A route that fails is struck from here, and the job is planned again. */
@@ -99,6 +100,7 @@ export interface AudioFilePlan extends PlanSummary {
   readonly fileType: AudioFileType;
   readonly sound: SoundEncoding | SoundCopy;
   readonly recordedAt: string | null;
+  readonly labels: Labels;
   readonly lossless: boolean;
 }
 

@@ -9,6 +9,7 @@ import { startSpares } from './ffmpeg/instances';
 import { frameTimes, previewPictures } from './preview/preview-pictures';
 import { probe } from './probe/probe';
 import { runPlan } from './run-plan';
+import { coverPicture } from './sound/cover-picture';
 import { decodeSound } from './sound/decode-sound';
 import { peaks } from './sound/peaks';
 
@@ -52,6 +53,7 @@ const api: EngineApi = {
       throw new FailureError({ code: 'wrong-output', detail: "It couldn't be played." });
     });
   },
+  cover: coverPicture,
   peaks: (source, track, count) => feed((signal) => peaks(source, track, count, signal)),
   frameTimes,
   pictures: (request) =>

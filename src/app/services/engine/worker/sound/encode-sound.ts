@@ -10,22 +10,21 @@ import {
 import { FailureError } from '../../../../shared/model/failure';
 import { bytesPerSample, SoundEncoding } from '../../../../shared/planning/plan';
 import { toSamples } from '../../../../shared/time/time-range';
-import { metadataArgs } from '../ffmpeg/arguments';
 import { inputPath } from '../ffmpeg/protocol';
 import { ffmpegToBytes, ffmpegToFile } from '../ffmpeg/run-ffmpeg';
 import { writeFile } from '../../../files/worker/disk-file';
-import { diskTarget, packetTags } from '../io/packet-io';
+import { diskTarget } from '../io/packet-io';
 import { Job, sharedProgress } from '../job';
 import { AUDIO_MUXERS } from './audio-muxers';
 import { decodeSound, pieceRun, rawPcmArgs } from './decode-sound';
 import { ENCODERS } from './encoders';
+import { packetLabels, SoundLabels, tagArgs } from './sound-labels';
 import { spliceStretches } from './splicing/splice-stretches';
 import { Stretch } from './splicing/stretches';
 
-export interface SoundFile {
+export interface SoundFile extends SoundLabels {
   readonly path: string;
   readonly muxer: string;
-  readonly recordedAt: string | null;
 }
 
 /** Decodes the sound once, so that all encoders get the very same samples, and encodes it on all cores. */
@@ -53,7 +52,7 @@ export function encodeSound(encoding: SoundEncoding, file: SoundFile, job: Job):
     const output = new Output({ format: muxer.format, target: diskTarget(write) });
     const track = new EncodedAudioPacketSource(spliced.packetCodec);
     output.addAudioTrack(track);
-    output.setMetadataTags(packetTags(file.recordedAt));
+    output.setMetadataTags(packetLabels(file));
     await output.start();
     let endSample = 0;
     for await (const frames of batches) {
@@ -90,7 +89,6 @@ function encodeInOneRun(encoding: SoundEncoding, file: SoundFile, job: Job): Pro
   const { args, inputs } = pieceRun(encoding.pieces[0], encoding.pcm, job.sources);
   // A WAV's sizes have 32 bits; RF64 is its form for more.
   const format = ['-f', file.muxer, ...(file.muxer === 'wav' ? ['-rf64', 'auto'] : [])];
-  const date = file.recordedAt ? ['-metadata', `date=${file.recordedAt.slice(0, 10)}`] : [];
-  const output = [...ENCODERS[encoding.codec].args(encoding), ...metadataArgs(file.recordedAt), ...date, ...format];
+  const output = [...ENCODERS[encoding.codec].args(encoding), ...tagArgs(file), ...format];
   return ffmpegToFile({ inputs, args: [...args, ...output], onTime: job.onTime }, file.path);
 }
