@@ -5,12 +5,18 @@ const BRIDGES = {
   ios: 'node_modules/@capacitor/ios/Capacitor/Capacitor/assets/native-bridge.js',
 };
 
+/** Carries the messages. It is a shared worker because Playwright copies and keeps what pages and their workers send. */
+export const RELAY_SCRIPT = `onconnect = ({ ports: [port] }) => {
+  port.onmessage = async ({ data: body }) => {
+    port.postMessage(await (await fetch('/_native_', { method: 'POST', body })).json());
+  };
+};`;
+
 /** Runs in the page, and sets up what a phone's web view has before Capacitor's script starts. */
 function prepareWebView(platform, plugins) {
-  async function post(body) {
-    const response = await fetch('/_native_', { method: 'POST', body });
-    for (const result of await response.json()) window.Capacitor.fromNative(result);
-  }
+  const { port } = new SharedWorker('/_native_.js', { name: crypto.randomUUID() });
+  port.onmessage = ({ data }) => data.forEach((result) => window.Capacitor.fromNative(result));
+  const post = (message) => port.postMessage(message);
   const header = ([name, methods]) => ({
     name,
     methods: methods.map((name) => ({ name, rtype: name === 'addListener' ? 'callback' : 'promise' })),

@@ -3,7 +3,7 @@ import { mkdirSync, promises as fs, statSync } from 'node:fs';
 import { basename, join } from 'node:path';
 import { json } from 'node:stream/consumers';
 import { fileURLToPath, pathToFileURL } from 'node:url';
-import { bridgeScript } from './bridge.ts';
+import { bridgeScript, RELAY_SCRIPT } from './bridge.ts';
 import { serveFile } from './file-server.ts';
 import { refusal, Storage } from './storage.ts';
 
@@ -77,13 +77,15 @@ export class FakePhone {
       const path = kind === 'file' ? decodeURIComponent(rest) : this.storage.content.get(`content:/${rest}`);
       const serve = () => serveFile(this.platform, path, request, response, (fault) => this.faults.push(fault));
       Promise.resolve(this.before.file?.()).then(serve);
+    } else if (request.url === '/_native_.js') {
+      response.writeHead(200, { 'Content-Type': 'text/javascript' }).end(RELAY_SCRIPT);
     } else if (request.url === '/_native_') {
       json(request).then(
         async (call) => response.end(JSON.stringify(await this.call(call))),
         () => {}, // The app was killed.
       );
     }
-    return !!kind || request.url === '/_native_';
+    return !!kind || request.url.startsWith('/_native_');
   }
 
   async call({ callbackId, pluginId, methodName, options }) {
