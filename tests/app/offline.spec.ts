@@ -16,7 +16,7 @@ test('every tool works with the server stopped', async ({ app }) => {
   // Only the service worker may be what answers.
   await (await app.page.context().newCDPSession(app.page)).send('Network.clearBrowserCache');
 
-  const clips = [video('clip.avi', 2, INPUT_FORMATS.avi), video('clip.mp4', 2)];
+  const clips = [video('clip.avi', 2, INPUT_FORMATS.avi), video('other.avi', 2, INPUT_FORMATS.avi)];
   for (const { slug, takes } of Object.values(TOOLS)) {
     await test.step(slug, async () => {
       await app.home();

@@ -52,6 +52,7 @@ export class FakePhone {
       ...(platform === 'android'
         ? { NativeSettings: { openAndroid: ({ option }) => this.openSettings(option === 'application_details') } }
         : {
+            Console: { log: () => {} },
             Media: {
               saveVideo: ({ path }) => this.addToPhotos(path, /\.(mp4|mov|m4v|3gp)$/),
               savePhoto: ({ path }) => this.addToPhotos(path, /\.gif$/),

@@ -27,7 +27,8 @@ export class PhotoSaver {
         const failure = failureOf(error);
         if (failure.code !== 'denied') throw error;
         const { title, advice } = describeFailure(failure);
-        if (await this.prompts.confirm(title, advice, 'Open Settings', 'Not now')) await this.photos?.openSettings();
+        if (await this.prompts.confirm(title, advice, 'Open Settings', 'Not now', 'confirm'))
+          await this.photos?.openSettings();
         return null;
       }
       const listed = this.outputs.get(output.id);

@@ -43,15 +43,21 @@ export class Prompts {
     return work.finally(() => clearTimeout(timer));
   }
 
-  /** Asks before something that can't be undone. */
-  async confirm(header: string, message: string, action: string, refusal = 'Cancel'): Promise<boolean> {
+  /** Asks before something that can't be undone or, with another `role`, before a harmless step. */
+  async confirm(
+    header: string,
+    message: string,
+    action: string,
+    refusal = 'Cancel',
+    role = 'destructive',
+  ): Promise<boolean> {
     const buttons = [
       { text: refusal, role: 'cancel' },
-      { text: action, role: 'destructive' },
+      { text: action, role },
     ];
     const alert = await this.alerts.create({ header, message, buttons });
     await alert.present();
-    return (await alert.onWillDismiss()).role === 'destructive';
+    return (await alert.onWillDismiss()).role === role;
   }
 
   private async cover(message: string, until: Promise<unknown>): Promise<void> {
