@@ -13,4 +13,4 @@ if (!folder || !existsSync(folder)) {
 
 ensureSystemTools();
 await buildApp();
-run('playwright', ['test', '--project', 'corpus', ...playwrightArgs], { CORPUS: folder });
+run('playwright', ['test', '--project=corpus', ...playwrightArgs], { CORPUS: folder });

@@ -9,4 +9,4 @@ run('tsc', ['-p', 'tsconfig.scripts.json']);
 run('vitest', ['run']);
 await buildApp(); // Type-checks the app and its templates.
 run('cap', ['sync'], { CI: '1' }); // With CI set, it asks no question about telemetry.
-run('playwright', ['test', '--project', 'app', ...process.argv.slice(2)]);
+run('playwright', ['test', '--project=app', ...process.argv.slice(2)]);

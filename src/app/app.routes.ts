@@ -54,7 +54,7 @@ export const routes: Routes = [
     loadComponent: () => import('./pages/merge/merge-page').then((m) => m.MergePage),
   },
   {
-    path: 'export-settings',
+    path: 'export-settings/:visit',
     canActivate: [draftExists],
     loadComponent: () => import('./pages/export-settings/export-settings-page').then((m) => m.ExportSettingsPage),
   },

@@ -111,6 +111,14 @@ export class App {
     return this.save();
   }
 
+  /** From the Editor or Merge, through Export Settings. */
+  async exportEdit(...choices) {
+    await this.tap('start');
+    await this.get('quality-original').waitFor();
+    await this.settled();
+    return this.export(...choices);
+  }
+
   /** As `export`, and then returns to the tool's screen. */
   async exportAndReturn(...choices) {
     const path = await this.export(...choices);

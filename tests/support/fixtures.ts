@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { existsSync, mkdirSync, renameSync, writeFileSync } from 'node:fs';
+import { existsSync, mkdirSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import { extname, resolve } from 'node:path';
 import { ffmpeg, words } from './native.ts';
 
@@ -17,7 +17,9 @@ export function cached(name, recipe, make) {
   mkdirSync(folder, { recursive: true });
   const partial = resolve(folder, `part-${process.pid}${extname(name)}`);
   make(partial);
-  renameSync(partial, path);
+  // Replacing the file would pull it from under a test that has already picked it.
+  if (existsSync(path)) rmSync(partial);
+  else renameSync(partial, path);
   return path;
 }
 

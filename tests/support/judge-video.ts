@@ -40,31 +40,33 @@ export function expectPlayable(path, container) {
   return report;
 }
 
-/** When the beeps are heard, on the same clock as `watch`'s frames. */
-export function beepsIn(path) {
-  const { audio, format } = ffprobe(path);
-  const lead = Number(audio[0].start_time) - Number(format.start_time);
-  return beepTimes(listen(path, { filters: 'asetpts=PTS-STARTPTS,aresample=async=1:min_hard_comp=0.01' })).map(
-    (time) => time + lead,
-  );
+/** When the beeps are heard, by the file's own timestamps. */
+export function beepsIn(path, threshold) {
+  const lead = Number(ffprobe(path).audio[0].start_time);
+  return beepTimes(
+    listen(path, { filters: 'asetpts=PTS-STARTPTS,aresample=async=1:min_hard_comp=0.01' }),
+    threshold,
+  ).map((time) => time + lead);
 }
 
-/** How long after its frame each beep of a marked 30 fps clip is heard. */
-export function soundLags(path, marks = watch(path, { inputArgs: '-copyts -start_at_zero' }).marks()) {
-  return beepsIn(path).map((time, second) => time - marks.find(({ number }) => number === 30 * second + 15).time);
+/** How long after its frame each beep of a marked 30 fps clip is heard, for the beeps from `fromTime` on. */
+export function soundLags(path, marks = watch(path, { inputArgs: '-copyts' }).marks(), fromTime = -Infinity) {
+  const beeps = beepsIn(path).filter((time) => time >= fromTime);
+  return beeps.map((time, second) => time - marks.find(({ number }) => number === 30 * second + 15).time);
 }
 
-/** Checks that a conversion of a marked 30 fps clip has every frame, upright, at the right pace, and in sync. */
-export function expectFaithful(path, container, { seconds, lag = 0, hasSound = true }) {
+/** Checks that a conversion of a marked clip has every frame, upright, at the right pace, and in sync. */
+export function expectFaithful(
+  path,
+  container,
+  { seconds, rate = 30, span = seconds - 1 / rate, lag = 0, hasSound = true },
+) {
   const report = expectPlayable(path, container);
-  const marks = watch(path, { inputArgs: '-copyts -start_at_zero' }).marks();
-  expect(
-    marks.map(({ number }) => number),
-    container,
-  ).toEqual(range(0, 30 * seconds));
-  expect(Math.abs(marks.at(-1).time - marks[0].time - (seconds - 1 / 30)), `${container}: length`).toBeLessThan(
-    1.01 / 30,
-  );
+  const marks = watch(path, { inputArgs: '-copyts' }).marks();
+  const numbers = marks.map(({ number }) => number);
+  // MPEG-2 has few frame rates, and reaches them by repeating frames.
+  expect(CONTAINERS[container] === MPEG ? [...new Set(numbers)] : numbers, container).toEqual(range(0, rate * seconds));
+  expect(Math.abs(marks.at(-1).time - marks[0].time - span), `${container}: length`).toBeLessThan(1.01 / rate);
   expect(marks[0].corners).toBe(UPRIGHT);
   expect(marks[0].shape).toBeCloseTo(1, 1);
   expect(report.audio).toHaveLength(hasSound ? 1 : 0);

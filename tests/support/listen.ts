@@ -25,9 +25,8 @@ export function snr(reference, heard, start = 0, end = Math.min(reference.length
 }
 
 /** The times at which beeps start, in seconds. */
-export function beepTimes(samples) {
+export function beepTimes(samples, threshold = peak(samples) / 2) {
   const times = [];
-  const threshold = peak(samples) / 2;
   for (let i = 0; i < samples.length; i++) {
     if (Math.abs(samples[i]) <= threshold) continue;
     times.push(i / RATE);

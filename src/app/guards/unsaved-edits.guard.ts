@@ -6,6 +6,6 @@ import { ProjectSession } from '../services/library/project-session';
 
 /** Asks before edits are lost. Ionic also calls this on going forward, which keeps the page and its edits. */
 export const unsavedEdits: CanDeactivateFn<{ readonly session: ProjectSession }> = ({ session }, _route, _from, to) =>
-  to.url === EXPORT_SETTINGS_URL ||
+  to.url.startsWith(EXPORT_SETTINGS_URL) ||
   !session.hasUnsavedEdits() ||
   inject(Prompts).confirm('Leave without saving?', 'Your changes will be lost.', 'Leave', 'Stay');

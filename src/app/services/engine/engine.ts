@@ -29,7 +29,7 @@ export class Engine {
   async capabilities(videos: readonly VideoTrack[]): Promise<Capabilities> {
     const [decoders, encodesH264] = await Promise.all([decodableCodecs(videos), canEncodeH264()]);
     const cores = Math.min(navigator.hardwareConcurrency, MOST_CORES);
-    return { cores, packetCopy: true, streamCopy: true, decoders, encodesH264, bitrateScale: null };
+    return { cores, packetCopy: true, streamCopy: true, decoders, encodesH264, fitting: null };
   }
 
   probe(bytes: ByteSource): Promise<MediaInfo> {

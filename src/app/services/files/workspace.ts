@@ -10,6 +10,8 @@ interface MovableHandle extends FileSystemFileHandle {
   move(folder: FileSystemDirectoryHandle, name: string): Promise<void>;
 }
 
+const CHROMIUM_REPORTED_ROOM = 10 * 2 ** 30;
+
 /** Where the app keeps files: the copies of sources, and the outputs. A `uri` is a relative path in it. */
 @Injectable({ providedIn: 'root' })
 export class Workspace {
@@ -43,6 +45,7 @@ export class Workspace {
 
   async freeBytes(): Promise<number> {
     const { quota = Infinity, usage = 0 } = await navigator.storage.estimate();
-    return quota - usage;
+    // Chromium hides the true quota, and reports this much room whenever it has more.
+    return quota - usage >= CHROMIUM_REPORTED_ROOM ? Infinity : quota - usage;
   }
 }

@@ -110,6 +110,7 @@ export class ProjectSession {
       projectId: this.saved()?.id ?? null,
       composition: this.composition(),
     });
-    await this.navigation.navigateForward(EXPORT_SETTINGS_URL);
+    // At an address that it already has open, Ionic would go back to the page of an earlier draft.
+    await this.navigation.navigateForward([EXPORT_SETTINGS_URL, Date.now()]);
   }
 }

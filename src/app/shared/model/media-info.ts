@@ -36,6 +36,8 @@ export interface VideoTrack extends Track {
   readonly pixelFormat: string | null;
   readonly colour: Colour;
   readonly interlaced: boolean;
+  /** Whether an edit list hides its first frames, which later ones are built on. */
+  readonly hidesFrames: boolean;
   /** How late ffmpeg stamps its decoded frames, in a container that stores only the order of decoding. */
   readonly lateByUs: number;
   /** Equal for two tracks exactly when their packets can follow each other into one decoder. */

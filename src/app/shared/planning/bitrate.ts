@@ -30,8 +30,9 @@ export const QUALITIES: Record<Quality, { shortSide: number; mostBitsPerPixel: n
   medium: { shortSide: 720, mostBitsPerPixel: 0.07, soundKbps: 128 },
 };
 
-/** Below this, encoders fall apart whatever the picture. */
-const FEWEST_BITS_PER_PIXEL = 0.02;
+/** Below this at 1080p, fast encoders fall apart whatever the picture. Smaller pictures need more for each pixel. */
+const FEWEST_BITS_PER_PIXEL = 0.015;
+const FULL_HD_PIXELS = 1920 * 1080;
 const FEWEST_BITS_PER_SECOND = 64_000;
 
 /** What the hungriest source needs, up to what the quality allows. */
@@ -46,8 +47,12 @@ export function pictureBitrate(
     const bitsPerPixel = video.bitsPerSecond / codecCost(video.codec) / (pixelsOf(video) * valueOf(video.frameRate));
     // A smaller picture, or fewer frames of it, holds more detail and more motion in each pixel; a larger one, less.
     const denser = ((pixelsOf(video) * valueOf(video.frameRate)) / (pixelsOf(size) * fps)) ** 0.25;
-    return bitsPerPixel * denser * (quality === 'original' ? SECOND_GENERATION : 1);
+    return bitsPerPixel * denser;
   });
-  const bitsPerPixel = Math.min(Math.max(...needs, FEWEST_BITS_PER_PIXEL), QUALITIES[quality].mostBitsPerPixel);
+  const need = Math.max(...needs, FEWEST_BITS_PER_PIXEL * Math.sqrt(FULL_HD_PIXELS / pixelsOf(size)));
+  const bitsPerPixel = Math.min(
+    need * (quality === 'original' ? SECOND_GENERATION : 1),
+    QUALITIES[quality].mostBitsPerPixel,
+  );
   return Math.round(Math.max(FEWEST_BITS_PER_SECOND, bitsPerPixel * pixelsOf(size) * fps * codecCost(codec)));
 }

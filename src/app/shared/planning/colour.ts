@@ -18,6 +18,9 @@ export function matrixOf({ matrix }: Colour, { width, height }: Size): Matrix {
   return matrix.startsWith('bt2020') ? 'bt2020' : matrix === 'bt709' ? 'bt709' : 'bt601';
 }
 
+export const statedMatrix = (matrix: Matrix): string =>
+  ({ bt601: 'smpte170m', bt709: 'bt709', bt2020: 'bt2020nc' })[matrix];
+
 /** Whether a source's values already mean in the output what they meant in the source. */
 export function sharesColour(video: VideoTrack, colour: Colour, size: Size): boolean {
   const sameCoding =
@@ -30,9 +33,7 @@ export function outputColour(videos: readonly [VideoTrack, ...VideoTrack[]], siz
   const [first] = videos;
   const matrix = matrixOf(first.colour, first);
   // A picture scaled across the line that players go by has to say what it is.
-  const stated =
-    first.colour.matrix ??
-    (matrixOf(first.colour, size) === matrix ? null : matrix === 'bt709' ? 'bt709' : 'smpte170m');
+  const stated = first.colour.matrix ?? (matrixOf(first.colour, size) === matrix ? null : statedMatrix(matrix));
   const colour = { ...first.colour, matrix: stated };
   return videos.every((video) => sharesColour(video, colour, size)) ? colour : BT709;
 }

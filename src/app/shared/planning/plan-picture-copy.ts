@@ -51,7 +51,9 @@ export function planPictureCopy(
     const { edits } = span.clip;
     return keepsTiming(edits) && !edits.crop && !edits.flipH && !edits.flipV && !videoOf(span).spliced;
   });
-  if (!device.streamCopy || !untouched || !(asItIs || fits(video, first.media, container))) return null;
+  // Only MP4's relatives, which also rotate, can hide frames, and only at the start of the file.
+  const showsHidden = timeline.some((span, index) => videoOf(span).hidesFrames && (index > 0 || !container.rotates));
+  if (showsHidden || !device.streamCopy || !untouched || !(asItIs || fits(video, first.media, container))) return null;
   if (!sameSize(geometryOf(video, first.clip.edits, framing).output, geometryOf(video, first.clip.edits).output))
     return null;
 

@@ -17,7 +17,7 @@ export interface PictureWish {
   readonly framing: Framing;
   readonly mostFps: number;
   readonly bitrate: (size: Size, fps: number) => number;
-  readonly fillsBitrate: boolean;
+  readonly bitrateIs: PictureEncoding['bitrateIs'];
 }
 
 const rate = (num: number, den = 1): Rational => ({ num, den });
@@ -128,7 +128,7 @@ export function planPictureEncoding(timeline: Timeline, wish: PictureWish, devic
     size,
     frameRate,
     bitsPerSecond,
-    fillsBitrate: wish.fillsBitrate,
+    bitrateIs: wish.bitrateIs,
     // The older codecs have no full range.
     colour: wish.codec === 'h264' ? colour : { ...colour, fullRange: false },
     pieces,

@@ -16,7 +16,7 @@ import { planPictureEncoding } from './plan-picture-encoding';
 import { encodedCodec, encodedSoundBytes } from './plan-sound';
 import { planSubtitles } from './plan-subtitles';
 import { planVideoSounds } from './plan-video-sounds';
-import { Budget, sizeBudget, withOverhead } from './size-budget';
+import { Budget, FIRST_FITTING, sizeBudget, withOverhead } from './size-budget';
 import { heardTrack } from './sound-pieces';
 import { CopyPart, SoundTrackPlan, VideoPlan } from './video-plan';
 
@@ -32,8 +32,7 @@ export function planVideo(
 ): VideoPlan {
   const asChosen = planWithin(composition, timeline, output, device, null);
   const { maxBytes } = output;
-  if (maxBytes === null || (device.bitrateScale === null && asChosen.expected.sizeBytes <= maxBytes * 0.98))
-    return asChosen;
+  if (maxBytes === null || (device.fitting === null && asChosen.expected.sizeBytes <= maxBytes * 0.98)) return asChosen;
 
   const [first] = timeline;
   const framing = framingOf(timeline, composition.canvas, QUALITIES[output.quality].shortSide);
@@ -44,7 +43,13 @@ export function planVideo(
     hasSound: first.clip.edits.audio === 'mute' || timeline.some(heardTrack),
     container: CONTAINERS[output.container],
   };
-  return planWithin(composition, timeline, output, device, sizeBudget(maxBytes, content, device.bitrateScale ?? 1));
+  return planWithin(
+    composition,
+    timeline,
+    output,
+    device,
+    sizeBudget(maxBytes, content, device.fitting ?? FIRST_FITTING),
+  );
 }
 
 function planWithin(
@@ -67,11 +72,17 @@ function planWithin(
     budget?.pictureBitsPerSecond ?? pictureBitrate(videos, output.quality, codec, size, fps);
   const picture =
     (mayCopy && planPictureCopy(timeline, container, framing, output.keepsCodec, device)) ||
-    planPictureEncoding(timeline, { codec, framing, mostFps, bitrate, fillsBitrate: budget !== null }, device);
+    planPictureEncoding(
+      timeline,
+      { codec, framing, mostFps, bitrate, bitrateIs: budget ? 'budget' : original ? 'guess' : 'ceiling' },
+      device,
+    );
 
   const asRecorded = timeline.length === 1 && keepsTiming(first.clip.edits);
   const kbps = budget?.soundKbps ?? quality.soundKbps;
-  const soundWish = { container, kbps, allTracks: asRecorded && !budget, copyUpToKbps: original ? Infinity : kbps };
+  // Sound that is joined by copying has a faint seam, which is worth it only if the picture is copied too.
+  const copyUpToKbps = timeline.length > 1 && picture.action === 'encode' ? -1 : original ? Infinity : kbps;
+  const soundWish = { container, kbps, allTracks: asRecorded && !budget, copyUpToKbps };
   const { sounds, notes } = planVideoSounds(timeline, soundWish, device);
   const subtitles = asRecorded && device.streamCopy ? planSubtitles(first, container) : [];
 

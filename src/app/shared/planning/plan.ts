@@ -6,6 +6,7 @@ import { FailureError } from '../model/failure';
 import { AudioTrack, MediaInfo } from '../model/media-info';
 import { TimeRange } from '../time/time-range';
 import type { Labels } from './plan-labels';
+import type { Fitting } from './size-budget';
 import type { GifPlan, VideoPlan } from './video-plan';
 
 /** What a plan may use. A route that fails is struck from here, and the job is planned again. */
@@ -18,8 +19,8 @@ export interface Capabilities {
   /** The codec strings that WebCodecs decodes here. */
   readonly decoders: readonly string[];
   readonly encodesH264: boolean;
-  /** Set once an output has missed its size limit: how much of its budget the picture is to ask for. */
-  readonly bitrateScale: number | null;
+  /** Set once an output has missed its size limit. */
+  readonly fitting: Fitting | null;
 }
 
 export type MediaById = Readonly<Record<string, MediaInfo>>;

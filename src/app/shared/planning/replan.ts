@@ -1,6 +1,6 @@
 import { Capabilities, Plan } from './plan';
 import { soundBytes } from './plan-video';
-import { correctedScale, LEAST_SHARE } from './size-budget';
+import { FIRST_FITTING, nextFitting } from './size-budget';
 
 /** What is left of `device` after `plan` failed, or null when the plan used no route that could be to blame. */
 export function withoutFailedRoutes(plan: Plan, device: Capabilities): Capabilities | null {
@@ -22,17 +22,11 @@ export function withoutFailedRoutes(plan: Plan, device: Capabilities): Capabilit
   return copies.length > 0 ? { ...device, streamCopy: false } : null;
 }
 
-/**
- * What to plan with next, after an output of `sizeBytes` passed its size limit or used too little of it.
- * Null when the output will do. Only the first attempt is repeated for being small.
- */
+/** What to plan with next, after an output of `sizeBytes` passed its size limit or used too little of it. Null when it will do. */
 export function withCorrectedSize(plan: Plan, sizeBytes: number, device: Capabilities): Capabilities | null {
   if (plan.kind !== 'video' || plan.maxBytes === null) return null;
-  const budgeted = plan.picture.action === 'encode' && plan.picture.fillsBitrate;
-  const tooSmall = budgeted && device.bitrateScale === null && sizeBytes < plan.maxBytes * LEAST_SHARE;
-  if (sizeBytes <= plan.maxBytes && !tooSmall) return null;
-  const scale = budgeted
-    ? correctedScale(device.bitrateScale ?? 1, sizeBytes, soundBytes(plan.sounds), plan.maxBytes)
-    : 1;
-  return { ...device, bitrateScale: scale };
+  const budgeted = plan.picture.action === 'encode' && plan.picture.bitrateIs === 'budget';
+  if (!budgeted) return sizeBytes > plan.maxBytes ? { ...device, fitting: FIRST_FITTING } : null;
+  const fitting = nextFitting(device.fitting ?? FIRST_FITTING, sizeBytes, soundBytes(plan.sounds), plan.maxBytes);
+  return fitting && { ...device, fitting };
 }

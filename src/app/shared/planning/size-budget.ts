@@ -11,6 +11,18 @@ export interface Budget {
   readonly soundKbps: number;
 }
 
+/** What earlier attempts at a size limit have taught. */
+export interface Fitting {
+  readonly attempts: number;
+  /** How much of its share the picture asks the encoder for. */
+  readonly scale: number;
+  /** How many sizes below, or above, the one that its bitrate suggests the picture is made. */
+  readonly stepsDown: number;
+  readonly wasOver: boolean;
+}
+
+export const FIRST_FITTING: Fitting = { attempts: 0, scale: 1, stepsDown: 0, wasOver: false };
+
 export interface Content {
   readonly durationUs: number;
   readonly size: Size;
@@ -27,7 +39,9 @@ const FEWEST_BITS_PER_SECOND = 40_000;
 /** Encoders miss their bitrate by a few hundredths. */
 const AIM = 0.93;
 /** An output that needed shrinking should use at least this much of its limit. */
-export const LEAST_SHARE = 0.82;
+const LEAST_SHARE = 0.82;
+/** A picture can be too simple to use its bits, so being small is retried only this often. */
+const ATTEMPTS_TO_GROW = 4;
 
 /** The bytes that a container adds: a share of the streams, and some for each second and for the file. */
 export function withOverhead(streamBytes: number, durationUs: number, { muxer }: Container): number {
@@ -36,10 +50,10 @@ export function withOverhead(streamBytes: number, durationUs: number, { muxer }:
 }
 
 /**
- * How to spend `maxBytes`. `scale` corrects for an earlier attempt that missed. Throws, with the smallest limit that
+ * How to spend `maxBytes`. Throws, with the smallest limit that
  * can be met, when this one can't.
  */
-export function sizeBudget(maxBytes: number, content: Content, scale = 1): Budget {
+export function sizeBudget(maxBytes: number, content: Content, { scale, stepsDown }: Fitting = FIRST_FITTING): Budget {
   const { durationUs, container } = content;
   const seconds = toSeconds(durationUs);
   const cost = codecCost(container.pictureCodec);
@@ -53,19 +67,30 @@ export function sizeBudget(maxBytes: number, content: Content, scale = 1): Budge
   const perStreamByte = (withOverhead(1e6, durationUs, container) - fixedBytes) / 1e6;
   const bits = (((maxBytes * AIM - fixedBytes) / perStreamByte) * 8) / seconds;
   const soundKbps = SOUND_KBPS.find((kbps) => kbps * 1000 <= bits / 5) ?? leanestKbps;
-  const pictureBitsPerSecond = Math.floor((bits - soundBits(soundKbps)) * scale);
+  const pictureBits = bits - soundBits(soundKbps);
 
   const ownSide = Math.min(content.size.width, content.size.height);
   const suits = (side: number, fps: number) =>
-    pictureBitsPerSecond >= GOOD_BITS_PER_PIXEL * cost * pixelsOf(content.size) * (side / ownSide) ** 2 * fps;
+    pictureBits >= GOOD_BITS_PER_PIXEL * cost * pixelsOf(content.size) * (side / ownSide) ** 2 * fps;
   const mostFps = suits(ownSide, content.fps) ? Infinity : 30;
   const sides = [ownSide, ...SHORT_SIDES.filter((side) => side < ownSide)];
-  const shortSide = sides.find((side) => suits(side, Math.min(content.fps, mostFps))) ?? Math.min(...sides);
-  return { shortSide, mostFps, pictureBitsPerSecond, soundKbps };
+  const suiting = sides.findIndex((side) => suits(side, Math.min(content.fps, mostFps)));
+  const step = (suiting < 0 ? sides.length - 1 : suiting) + stepsDown;
+  const shortSide = sides[Math.max(0, step)] ?? Math.min(...sides) / 2;
+  return { shortSide, mostFps, pictureBitsPerSecond: Math.floor(pictureBits * scale), soundKbps };
 }
 
-/** The next attempt's `scale`, after one with `scale` came to `sizeBytes`. */
-export function correctedScale(scale: number, sizeBytes: number, soundBytes: number, maxBytes: number): number {
-  const correction = (maxBytes * AIM - soundBytes) / Math.max(1, sizeBytes - soundBytes);
-  return scale * Math.min(3, Math.max(0.2, correction));
+/** How to try again after an attempt came to `sizeBytes`. Null when it will do. */
+export function nextFitting(fitting: Fitting, sizeBytes: number, soundBytes: number, maxBytes: number): Fitting | null {
+  const over = sizeBytes > maxBytes;
+  if (!over && (sizeBytes >= maxBytes * LEAST_SHARE || fitting.attempts >= ATTEMPTS_TO_GROW)) return null;
+  const next = { ...fitting, attempts: fitting.attempts + 1, wasOver: fitting.wasOver || over };
+  const correction = Math.max(1, maxBytes * AIM - soundBytes) / Math.max(1, sizeBytes - soundBytes);
+  // Far from what it was asked for, an encoder is at the end of its range, and only another size helps.
+  const spent = 1 / correction / fitting.scale;
+  if (over && spent > 1.35)
+    return { ...next, scale: 1, stepsDown: fitting.stepsDown + Math.ceil(Math.log(spent) / Math.log(2.5)) };
+  if (!over && spent < 0.6 && !next.wasOver)
+    return { ...next, scale: fitting.scale * 1.5, stepsDown: fitting.stepsDown - 1 };
+  return { ...next, scale: fitting.scale * Math.min(2, correction) };
 }

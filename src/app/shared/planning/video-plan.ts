@@ -28,8 +28,8 @@ export interface PictureEncoding {
   /** For pieces that keep their own timestamps, the usual rate. */
   readonly frameRate: Rational;
   readonly bitsPerSecond: number;
-  /** Whether the bitrate is a budget to use, rather than the most that the picture may take. */
-  readonly fillsBitrate: boolean;
+  /** Whether the bitrate is a guess at what has no visible loss, the most that may be spent, or a budget to use. */
+  readonly bitrateIs: 'guess' | 'ceiling' | 'budget';
   readonly colour: Colour;
   /** Each is encoded on its own, `lanes` at a time, and they are joined in order. */
   readonly pieces: readonly PicturePiece[];

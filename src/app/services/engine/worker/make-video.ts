@@ -1,4 +1,5 @@
 import { PictureEncoding, SoundTrackPlan, VideoPlan } from '../../../shared/planning/video-plan';
+import { isEven } from '../../../shared/time/sampling';
 import { seconds } from './ffmpeg/arguments';
 import { Job, partsOf } from './job';
 import { muxPackets } from './mux/mux-packets';
@@ -55,8 +56,12 @@ async function stagePicture(encoding: PictureEncoding, path: string, job: Job): 
   const inputArgs = ['-itsoffset', seconds(encoding.range.startUs)];
   if (encoding.encoder === 'device') return { file: await encodeOnDevice(encoding, path, job), inputArgs };
   // A long gap between frames is not a restart of the clock.
-  return {
+  const staged = {
     file: await encodeWithFfmpeg(encoding, path, job),
     inputArgs: [...inputArgs, '-dts_delta_threshold', '86400', '-f', 'mpegts'],
   };
+  if (encoding.pieces.every((piece) => isEven(piece.sampling))) return staged;
+  // A transport stream doesn't say how long its last frame lasts, and an MP4 hides a frame of no length.
+  const duration = `if(eq(NEXT_PTS\\,NOPTS)\\,max(1\\,${seconds(encoding.range.endUs)}/TB-PTS)\\,NEXT_PTS-PTS)`;
+  return { ...staged, codecArgs: ['-bsf:v', `setts=duration=${duration}`] };
 }

@@ -25,8 +25,6 @@ export async function* picturePackets(
     const sink = new EncodedPacketSink(track);
     const first = await sink.getFirstKeyPacket({ verifyKeyPackets: true });
     if (!first) throw new Error('The picture has no key frame.');
-    // An edit list can hide frames at the start of a file, but not in the middle of one.
-    if (at > 0 && first.timestamp < start - ROUNDING) throw new Error('The clip starts between key frames.');
     let pastEnd = 0;
     for await (const packet of sink.packets(first, undefined, { verifyKeyPackets: true })) {
       // What is shown before the first key frame needs frames that the file doesn't have.

@@ -5,8 +5,9 @@ import { toSeconds } from '../../../../shared/time/time-range';
 import { writeFile } from '../../../files/worker/disk-file';
 import { diskTarget } from '../io/packet-io';
 import { Job, partsOf } from '../job';
+import { colorSpaceOf } from './color-space';
 import { encodeFrames } from './device-encoder';
-import { colorSpaceOf, pieceFrames } from './piece-frames';
+import { pieceFrames } from './piece-frames';
 
 const setupOf = ({ description }: VideoDecoderConfig) => new Uint8Array(description as ArrayBuffer).join();
 

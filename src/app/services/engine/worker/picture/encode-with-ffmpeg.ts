@@ -20,25 +20,35 @@ const STAGED_ZERO_US = 10 * SECOND_US;
 
 type PieceInput = Pick<FfmpegRun, 'inputs'> & { input: string[]; filters: string[] };
 
-/** Each spends what the picture needs, up to the bitrate; given a budget, it spends that. No frame is reordered. */
+function x264Rate({ bitsPerSecond, bitrateIs }: PictureEncoding): string[] {
+  const most = Math.round(bitsPerSecond * { guess: 2, ceiling: 1, budget: 1.3 }[bitrateIs]);
+  return [
+    ...(bitrateIs === 'budget' ? ['-b:v', `${bitsPerSecond}`] : ['-crf', '18']),
+    '-maxrate',
+    `${most}`,
+    '-bufsize',
+    `${most}`,
+  ];
+}
+
+const mpegRate = ({ bitsPerSecond, bitrateIs }: PictureEncoding) => [
+  ...['-b:v', `${bitsPerSecond}`, '-bt', `${bitsPerSecond}`, '-qmin', '2'],
+  ...(bitrateIs === 'guess' ? ['-qmax', '4'] : []),
+];
+
 const ENCODER_ARGS: Record<VideoCodecId, (encoding: PictureEncoding) => string[]> = {
   // The fastest preset, with the two tools that save most. `stitchable` gives every piece the same headers.
-  h264: ({ bitsPerSecond, fillsBitrate }) => [
-    ...['-c:v', 'libx264', '-preset', 'ultrafast', '-x264-params', 'cabac=1:deblock=0,0:stitchable=1:vbv-init=0.5'],
-    ...(fillsBitrate ? ['-b:v', `${bitsPerSecond}`] : ['-crf', '18']),
-    ...['-maxrate', `${Math.round(bitsPerSecond * (fillsBitrate ? 1.3 : 1))}`, '-bufsize', `${bitsPerSecond}`],
-  ],
-  mpeg4: ({ bitsPerSecond }) => ['-c:v', 'mpeg4', '-b:v', `${bitsPerSecond}`, '-bt', `${bitsPerSecond}`, '-qmin', '2'],
-  mpeg2video: ({ bitsPerSecond }) => [
+  h264: (encoding) => [
     '-c:v',
-    'mpeg2video',
-    '-b:v',
-    `${bitsPerSecond}`,
-    '-bt',
-    `${bitsPerSecond}`,
-    '-qmin',
-    '2',
+    'libx264',
+    '-preset',
+    'ultrafast',
+    '-x264-params',
+    'cabac=1:deblock=0,0:stitchable=1:vbv-init=0.5',
+    ...x264Rate(encoding),
   ],
+  mpeg4: (encoding) => ['-c:v', 'mpeg4', ...mpegRate(encoding)],
+  mpeg2video: (encoding) => ['-c:v', 'mpeg2video', ...mpegRate(encoding)],
 };
 
 /** Encodes the pieces side by side with ffmpeg.wasm, into a transport stream: its pieces join by being put end to end. */

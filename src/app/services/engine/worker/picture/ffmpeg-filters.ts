@@ -1,11 +1,12 @@
 import { Geometry } from '../../../../shared/geometry/geometry';
 import { orientSize, sameSize } from '../../../../shared/geometry/rect';
 import { Colour, VideoTrack } from '../../../../shared/model/media-info';
-import { hasAlpha, isHdr, isYuv, matrixOf, sharesColour } from '../../../../shared/planning/colour';
+import { hasAlpha, isHdr, isYuv, matrixOf } from '../../../../shared/planning/colour';
 import { ascending, isEven, ROUNDING_US, Sampling } from '../../../../shared/time/sampling';
 import { SECOND_US } from '../../../../shared/time/time-range';
 import { Source } from '../../engine-api';
-import { seconds, sourceArgs } from '../ffmpeg/arguments';
+import { seconds } from '../ffmpeg/arguments';
+import { inputPath } from '../ffmpeg/protocol';
 import { seekTimeFor } from './seeking';
 
 /** The pixels wanted: 8-bit 4:2:0 in some colour, or RGBA. */
@@ -23,10 +24,15 @@ export async function samplingArgs(
 ): Promise<{ input: string[]; filters: string[] }> {
   const fromUs = isEven(sampling) ? ascending(sampling).firstUs : sampling.startUs;
   const seekUs = await seekTimeFor(fromUs, source, video);
+  const { originUs, containerStartUs } = source.media;
+  const seek = seekUs > 0 ? ['-noaccurate_seek', '-ss', seconds(originUs - containerStartUs + seekUs)] : [];
+  // The file's own timestamps are kept: ffmpeg would shift them by a whole number of ticks, which in AVI are frames.
   const input = [
+    '-copyts',
     '-noautorotate',
-    '-noaccurate_seek',
-    ...sourceArgs(source.media, seekUs),
+    ...seek,
+    '-i',
+    inputPath(0),
     '-map',
     `0:${video.index}`,
     '-vsync',
@@ -35,7 +41,7 @@ export async function samplingArgs(
   const fromStart = [
     ...(video.interlaced ? ['yadif'] : []),
     'settb=AVTB',
-    `setpts=PTS-(${Math.round(fromUs - seekUs + video.lateByUs)})`,
+    `setpts=PTS-(${Math.round(originUs + fromUs + video.lateByUs)})`,
   ];
   if (!isEven(sampling)) {
     const within = `trim=start=${seconds(-ROUNDING_US)}:end=${seconds(sampling.endUs - sampling.startUs - ROUNDING_US)}`;
@@ -74,8 +80,6 @@ export function shapingFilters(
       scale + into,
     ];
   else if (!isYuv(video)) conversion = [scale + into];
-  else if (target !== 'rgba' && sharesColour(video, target, output))
-    conversion = [`${scale}:${coding('in', target, output)}${into}`];
   else conversion = [`${scale}:${coding('in', video.colour, video)}${into}`];
 
   return [

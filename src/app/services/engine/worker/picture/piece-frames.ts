@@ -1,4 +1,3 @@
-import { Colour } from '../../../../shared/model/media-info';
 import { bySourceId } from '../../../../shared/planning/plan';
 import { REVERSE_BYTES } from '../../../../shared/planning/plan-picture-encoding';
 import { PictureEncoding, PicturePiece } from '../../../../shared/planning/video-plan';
@@ -7,21 +6,11 @@ import { freeBytes } from '../../../files/worker/free-bytes';
 import { openInput } from '../io/packet-io';
 import { Job } from '../job';
 import { backwards } from './backwards';
+import { colorSpaceOf } from './color-space';
 import { deviceFrames } from './device-frames';
 import { ffmpegFrames } from './ffmpeg-frames';
 import { FrameShaper } from './frame-shaper';
 import { planeBytes, Planes } from './planes';
-
-/** FFmpeg and WebCodecs share these names. One that WebCodecs doesn't know is left unsaid. */
-export function colorSpaceOf({ matrix, primaries, transfer, fullRange }: Colour): VideoColorSpaceInit {
-  const among = <T extends string>(value: string | null, ...known: T[]) => known.find((name) => name === value);
-  return {
-    matrix: among(matrix, 'bt709', 'bt470bg', 'smpte170m'),
-    primaries: among(primaries, 'bt709', 'bt470bg', 'smpte170m'),
-    transfer: among(transfer, 'bt709', 'smpte170m', 'iec61966-2-1'),
-    fullRange,
-  };
-}
 
 /** A piece's frames as planes, in the order of the output. Each is good until the next is asked for. */
 export async function* piecePlanes(

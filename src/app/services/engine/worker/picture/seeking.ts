@@ -10,11 +10,13 @@ const UNINDEXED = /^(ts|mpg)$/;
 const UNSEEKABLE = /^(gif|apng|h264|hevc)$/;
 /** Frames just before a key frame may be stored after it, and need the key frame before. H.264 rarely does so. */
 const OPEN_GROUP_US = 200_000;
+/** A seek to before the first key frame fails, and in an FLV leaves the reader past it. */
+const NEAR_START_US = SECOND_US;
 const DECODE_AHEAD_US = 500_000;
 
 /** A time to seek to, from which ffmpeg will decode the frame at `us`. */
 export async function seekTimeFor(us: number, { bytes, media }: Source, video: VideoTrack): Promise<number> {
-  if (UNSEEKABLE.test(media.container)) return 0;
+  if (UNSEEKABLE.test(media.container) || us < NEAR_START_US) return 0;
   const wantedUs = Math.floor(us - (video.codec === 'h264' ? 0 : OPEN_GROUP_US));
   if (!UNINDEXED.test(media.container)) return Math.max(0, wantedUs);
 

@@ -3,7 +3,7 @@ import { AudioTrack, Track, VideoTrack } from '../../../../shared/model/media-in
 import { Rational, valueOf } from '../../../../shared/time/rational';
 import { frameUs } from '../../../../shared/time/sampling';
 import { SECOND_US } from '../../../../shared/time/time-range';
-import { packetTimeUs, ProbedPacket, ProbedStream } from './ffprobe';
+import { packetTimeUs, ProbedPacket, ProbedStream, timeUs } from './ffprobe';
 
 const LOSSLESS = /^(pcm_[suf]\d|pcm_dvd|pcm_bluray|flac|alac|truehd|mlp|wavpack|tta|ape|wmalossless)/;
 
@@ -56,6 +56,7 @@ export function describeVideo(stream: ProbedStream, track: Track, packets: reado
     pixelAspect: parseRational(stream.sample_aspect_ratio) ?? { num: 1, den: 1 },
     orientation: matrix ? orientationOfMatrix(a, b, c, d) : UPRIGHT,
     ...timing,
+    hidesFrames: packets[0]?.flags.includes('D') ?? false,
     lateByUs: packets[0]?.pts_time === undefined ? Math.round((stream.has_b_frames ?? 0) * frameUs(timing)) : 0,
     pixelFormat: known(stream.pix_fmt),
     colour: {
@@ -74,7 +75,12 @@ function frameTiming(
   stream: ProbedStream,
   packets: readonly ProbedPacket[],
 ): Pick<VideoTrack, 'frameRate' | 'variableRate'> {
-  const times = packets.flatMap((packet) => packetTimeUs(packet) ?? []).sort((x, y) => x - y);
+  // An MPG stamps only some of its frames, and keeps a steady rate.
+  const partlyStamped =
+    new Set(packets.map((packet) => packet.pts_time === undefined)).size > 1 && packets[0]?.pts_time !== undefined;
+  const times = packets
+    .flatMap((packet) => (partlyStamped ? timeUs(packet.dts_time) : packetTimeUs(packet)) ?? [])
+    .sort((x, y) => x - y);
   // Frames are stored out of order, so the last few may have neighbours that weren't read.
   const gaps = times.slice(1, times.length > 24 ? -8 : undefined).map((time, i) => time - (times[i] ?? 0));
   const usualGapUs = gaps.toSorted((x, y) => x - y)[gaps.length >> 1];
@@ -88,5 +94,5 @@ function frameTiming(
     den: usualGapUs,
   };
   const slowsLater = average !== null && valueOf(average) < valueOf(frameRate) * 0.995;
-  return { frameRate, variableRate: slowsLater || !gaps.every(isUsual) };
+  return { frameRate, variableRate: !partlyStamped && (slowsLater || !gaps.every(isUsual)) };
 }
