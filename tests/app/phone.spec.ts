@@ -95,6 +95,32 @@ for (const platform of ['android', 'ios']) {
       for (const path of device.inFiles()) expectSound(path, 'flac');
     });
 
+    test('a merge opens in the Editor, and its project outlives the export and a restart', async ({ app, device }) => {
+      await app.open('merge', [video('one.mp4', 1), video('two.mp4', 2)]);
+      await app.tap('start');
+      await app.get('quality-original').waitFor();
+      await app.settled();
+      await app.export();
+      await app.tap('open-in-editor', 'edit-rotate', 'save-project', 'name-save');
+      await app.page.getByText('Project saved').waitFor();
+      const [output] = await app.storedRecords('output');
+      await app.restart();
+      await app.page.goto(`${app.url}#/result/${output.id}`);
+      await app.tap('delete');
+      await app.answer('Delete');
+      await expect.poll(() => ownFiles(device, 'outputs')).toEqual([]);
+
+      await app.home();
+      await app.tap('tab-projects', 'project');
+      await app.get('edit-rotate').waitFor();
+      await app.tap('start');
+      await app.get('quality-original').waitFor();
+      await app.settled();
+      const saved = await app.export();
+      expectSound(saved, 'aac', 3);
+      expect(ffmpeg('-i', saved, words('-frames:v 1 -f image2 -c:v pgm -')).stdout.toString()).toMatch(/^P5\s120 160/);
+    });
+
     test('cancelling, denial and an unreadable file stay on the picker, and Files works', async ({ app, device }) => {
       await app.tap('tool-extract-audio');
       for (const [button, method] of [

@@ -29,7 +29,9 @@ export function readUrlSync(source: UrlSource, start: number, end: number): Uint
   request.setRequestHeader('Range', rangeOf(start, Math.min(end, source.size)));
   request.send();
   if (request.status >= 300) throw unreadable();
-  return new Uint8Array(request.response as ArrayBuffer);
+  // Chromium keeps each answer until a collection. In a worker that never pauses, only garbage brings one about, so
+  // the caller, who frees what it gets, is given a copy.
+  return new Uint8Array(request.response as ArrayBuffer).slice();
 }
 
 /** A stream that nothing refers to can be collected in the middle of a read, which then never ends. */
