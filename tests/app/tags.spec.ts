@@ -1,4 +1,4 @@
-import { readFileSync } from 'node:fs';
+import { readFileSync, statSync } from 'node:fs';
 import { edited } from '../support/audio-inputs.ts';
 import { BEEPS, fixture, from, H264, sound, video } from '../support/fixtures.ts';
 import { expectBeeps } from '../support/judge-audio.ts';
@@ -104,4 +104,17 @@ test('in a batch, typed tags go to all files, and the others stay their own', as
   expect(tagsOf(first)).toEqual({ title: 'Concert', artist: 'Björk', album: TYPED.album });
   expect(tagsOf(second)).toEqual({ album: TYPED.album });
   expect([coverOf(first), coverOf(second)]).toEqual(['200x100 green', null]);
+});
+
+test('a cover of hundreds of kilobytes survives in every format, also around a moment of sound', async ({ app }) => {
+  const grain = '-f lavfi -i color=blue:s=1280x720:d=0.2,noise=alls=70';
+  await app.open('extract-audio', fixture('grain.mkv', grain, sound(1, [BEEPS]), `${H264} -crf 12 -c:a libvorbis`));
+  await app.trim(0.48, 0.53);
+  await app.tap('tags', 'cover-frame');
+  for (const format of ['mp3', 'm4a', 'flac', 'ogg', 'original']) {
+    const output = await app.exportAndReturn(`format-${format}`);
+    expect(coverOf(output), format).toBe('1280x720 blue');
+    expect(statSync(output).size).toBeGreaterThan(200_000);
+    if (format !== 'original') expectBeeps(output, [0.02]);
+  }
 });
