@@ -9,6 +9,8 @@ import { WorkerLink } from './worker-link';
 
 /** Past this, more encoders cost more memory than they save time. */
 const MOST_CORES = 6;
+/** Chromium often never frees a worker that is ended while its own workers are ending, which adds up in a batch. */
+const WIND_DOWN_MS = 500;
 
 /**
  * The one door to the media engines. Probes and previews share a worker. Each job gets its own, so that stopping it,
@@ -50,10 +52,14 @@ export class Engine {
     signal.addEventListener('abort', stop);
     try {
       await this.loadCore(worker);
-      return await worker.call((api) => api.run(plan, sources, path, proxy(onProgress)));
+      const media = await worker.call((api) => api.run(plan, sources, path, proxy(onProgress)));
+      setTimeout(() => worker.end(), WIND_DOWN_MS);
+      return media;
+    } catch (error) {
+      worker.end();
+      throw error;
     } finally {
       signal.removeEventListener('abort', stop);
-      worker.end();
       this.warmUp();
     }
   }

@@ -5,7 +5,7 @@ import { bytesPerSample } from '../../../shared/planning/plan';
 import { EngineApi, Feed } from '../engine-api';
 import { transferFailures } from '../failure-transfer';
 import { adoptCore, compiledCore } from './ffmpeg/compiled-core';
-import { startSpares } from './ffmpeg/instances';
+import { startSpares, windDown } from './ffmpeg/instances';
 import { frameTimes, previewPictures } from './preview/preview-pictures';
 import { probe } from './probe/probe';
 import { runPlan } from './run-plan';
@@ -48,7 +48,7 @@ const api: EngineApi = {
       reportedAt = performance.now();
       onProgress(most);
     });
-    return probe(file).catch((error: unknown) => {
+    return windDown(() => probe(file)).catch((error: unknown) => {
       if (failureOf(error).code !== 'unreadable') throw error;
       throw new FailureError({ code: 'wrong-output', detail: "It couldn't be played." });
     });

@@ -12,6 +12,7 @@ const SPARES = 2;
 const MOST_RUNS = 16;
 
 const spares: Promise<FFmpeg>[] = [];
+let windingDown = false;
 const used = new Map<string, Instance[]>();
 
 async function load(): Promise<FFmpeg> {
@@ -24,7 +25,18 @@ async function load(): Promise<FFmpeg> {
 
 export async function startSpares(): Promise<void> {
   await compiledCore();
-  while (spares.length < SPARES) spares.push(load());
+  while (!windingDown && spares.length < SPARES) spares.push(load());
+}
+
+/** Runs a worker's last step without starting more spares, and then ends the instances that are left. */
+export async function windDown<T>(lastStep: () => Promise<T>): Promise<T> {
+  windingDown = true;
+  try {
+    return await lastStep();
+  } finally {
+    for (const { ffmpeg } of [...used.values()].flat()) ffmpeg.terminate();
+    await Promise.allSettled(spares.map(async (spare) => (await spare).terminate()));
+  }
 }
 
 /** The core keeps options from one command to the next, so a used instance is only good for the same `command`. */
