@@ -57,7 +57,7 @@ for (const [route, webCodecs] of ROUTES) {
         expectColours(source, 6);
         expectColours(await convert(app, source, 'quality-high'), 8);
         await app.back();
-        expectColours(await app.export('format-mpg'), 8);
+        expectColours(await app.export('format-mpg', 'quality-original'), 8);
       }
     });
 

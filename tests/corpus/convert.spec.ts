@@ -9,8 +9,11 @@ import { expect, ROUTES, test } from '../support/test.ts';
 
 const SMALL = { longSide: 96 };
 
-/** From the start of the first decoded frame to the start of the last. */
-const spanOf = ({ frames }) => frames.at(-1).time - frames[0].time;
+/** From the start of the first decoded frame to the start of the last. FFmpeg has no times for an AVI's last H.264 frames. */
+function spanOf({ frames }) {
+  const [first, second, last] = [frames[0], frames[1], frames.at(-1)];
+  return last.time === frames.at(-2)?.time ? (frames.length - 1) * (second.time - first.time) : last.time - first.time;
+}
 const meanGap = (a, b) => a.reduce((sum, value, i) => sum + Math.abs(value - b[i]), 0) / a.length;
 
 for (const [route, webCodecs] of ROUTES) {

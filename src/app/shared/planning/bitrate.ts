@@ -33,7 +33,7 @@ export const QUALITIES: Record<Quality, { shortSide: number; mostBitsPerPixel: n
 /** Below this at 1080p, fast encoders fall apart whatever the picture. Smaller pictures need more for each pixel. */
 const FEWEST_BITS_PER_PIXEL = 0.015;
 const FULL_HD_PIXELS = 1920 * 1080;
-const FEWEST_BITS_PER_SECOND = 64_000;
+const FEWEST_BITS_PER_SECOND = 160_000;
 
 /** What the hungriest source needs, up to what the quality allows. */
 export function pictureBitrate(

@@ -13,7 +13,8 @@ export interface Budget {
 
 /** What earlier attempts at a size limit have taught. */
 export interface Fitting {
-  readonly attempts: number;
+  /** How many came out too small. */
+  readonly undershoots: number;
   /** How much of its share the picture asks the encoder for. */
   readonly scale: number;
   /** How many sizes below, or above, the one that its bitrate suggests the picture is made. */
@@ -21,7 +22,7 @@ export interface Fitting {
   readonly wasOver: boolean;
 }
 
-export const FIRST_FITTING: Fitting = { attempts: 0, scale: 1, stepsDown: 0, wasOver: false };
+export const FIRST_FITTING: Fitting = { undershoots: 0, scale: 1, stepsDown: 0, wasOver: false };
 
 export interface Content {
   readonly durationUs: number;
@@ -41,7 +42,7 @@ const AIM = 0.93;
 /** An output that needed shrinking should use at least this much of its limit. */
 const LEAST_SHARE = 0.82;
 /** A picture can be too simple to use its bits, so being small is retried only this often. */
-const ATTEMPTS_TO_GROW = 4;
+const ATTEMPTS_TO_GROW = 3;
 
 /** The bytes that a container adds: a share of the streams, and some for each second and for the file. */
 export function withOverhead(streamBytes: number, durationUs: number, { muxer }: Container): number {
@@ -83,8 +84,8 @@ export function sizeBudget(maxBytes: number, content: Content, { scale, stepsDow
 /** How to try again after an attempt came to `sizeBytes`. Null when it will do. */
 export function nextFitting(fitting: Fitting, sizeBytes: number, soundBytes: number, maxBytes: number): Fitting | null {
   const over = sizeBytes > maxBytes;
-  if (!over && (sizeBytes >= maxBytes * LEAST_SHARE || fitting.attempts >= ATTEMPTS_TO_GROW)) return null;
-  const next = { ...fitting, attempts: fitting.attempts + 1, wasOver: fitting.wasOver || over };
+  if (!over && (sizeBytes >= maxBytes * LEAST_SHARE || fitting.undershoots >= ATTEMPTS_TO_GROW)) return null;
+  const next = { ...fitting, undershoots: fitting.undershoots + (over ? 0 : 1), wasOver: fitting.wasOver || over };
   const correction = Math.max(1, maxBytes * AIM - soundBytes) / Math.max(1, sizeBytes - soundBytes);
   // Far from what it was asked for, an encoder is at the end of its range, and only another size helps.
   const spent = 1 / correction / fitting.scale;

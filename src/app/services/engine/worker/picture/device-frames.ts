@@ -22,7 +22,7 @@ export async function* deviceFrames(
 ): AsyncGenerator<LentFrame> {
   const track = await findTrack(input, video);
   if (!track.isVideoTrack()) throw new Error('The track is not a picture.');
-  // Where a stream doesn't state its colour, a decoder takes it for BT.709, and an encoder would then say so.
+  // Where a stream doesn't state its colour, a decoder takes it for BT.709 whatever its size.
   const config = await track.getDecoderConfig();
   const colorSpace = colorSpaceOf({ ...video.colour, matrix: statedMatrix(matrixOf(video.colour, video)) });
   if (config && !video.colour.matrix && !isHdr(video))

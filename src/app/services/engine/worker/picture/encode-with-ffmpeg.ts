@@ -44,7 +44,7 @@ const ENCODER_ARGS: Record<VideoCodecId, (encoding: PictureEncoding) => string[]
     '-preset',
     'ultrafast',
     '-x264-params',
-    'cabac=1:deblock=0,0:stitchable=1:vbv-init=0.5',
+    'cabac=1:deblock=0,0:stitchable=1',
     ...x264Rate(encoding),
   ],
   mpeg4: (encoding) => ['-c:v', 'mpeg4', ...mpegRate(encoding)],

@@ -28,7 +28,9 @@ export class FrameShaper {
   /** The part of the frame to show, if nothing else has to be done to it. */
   visibleRect(frame: VideoFrame): Rect | null {
     const { orientation, place, output } = this.geometry;
-    return isUpright(orientation) && sameSize(place, output) && this.readable(frame) ? this.cropOf(frame) : null;
+    // A decoder's frame always states a colour, and an encoder would pass that on where the source stated none.
+    const asItIs = isUpright(orientation) && sameSize(place, output) && this.colour.matrix !== null;
+    return asItIs && this.readable(frame) ? this.cropOf(frame) : null;
   }
 
   /** The frame with the output's shape and colour, though perhaps not its size. Hand it back with `recycle`. */
