@@ -112,6 +112,7 @@ export class EditorPage {
     computed(() => ({
       composition: this.session.composition(),
       sources: this.sources.opened(),
+      steps: true,
       shownAs: this.cropping() ? { crop: null } : {},
     })),
   );

@@ -14,7 +14,7 @@ import { singleClip } from '../../shared/model/composition';
 import { TimeRange } from '../../shared/time/time-range';
 import { wholeRange } from '../../shared/time/timeline';
 import { TrimRules } from '../../shared/time/trim';
-import { ChoiceKeys } from '../../shared/ui/choice';
+import { Choice, ChoiceKeys } from '../../shared/ui/choice';
 import { FilmstripView } from '../../shared/ui/filmstrip-view';
 import { formValue } from '../../shared/ui/form-value';
 import { Notice } from '../../shared/ui/notice';
@@ -66,8 +66,16 @@ export class GifPage {
   private readonly sources = screenSources(computed(() => [this.ids()]));
   protected readonly form = inject(NonNullableFormBuilder).group({ width: [360], fps: [15] });
   private readonly choices = formValue(this.form);
-  protected readonly widths = GIF_WIDTHS.map((px) => ({ value: px as number, label: `${px}`, testId: `width-${px}` }));
-  protected readonly rates = GIF_RATES.map((fps) => ({ value: fps as number, label: `${fps}`, testId: `fps-${fps}` }));
+  protected readonly widths: Choice<number>[] = GIF_WIDTHS.map((px) => ({
+    value: px,
+    label: `${px}`,
+    testId: `width-${px}`,
+  }));
+  protected readonly rates: Choice<number>[] = GIF_RATES.map((fps) => ({
+    value: fps,
+    label: `${fps}`,
+    testId: `fps-${fps}`,
+  }));
 
   protected readonly rules = computed<TrimRules>(() => ({
     bounds: wholeRange(this.sources.first().media),

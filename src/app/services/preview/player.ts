@@ -30,6 +30,8 @@ export interface PlayOptions {
   /** Starts by itself, and again at each end. */
   readonly loop?: boolean;
   readonly mostFps?: number;
+  /** Keeps the frames around the one on show ready. */
+  readonly steps?: boolean;
 }
 
 interface Loaded extends PlayOptions {
@@ -139,7 +141,12 @@ export class Player {
     if (!loaded?.picture || !span || !this.onScreen) return;
     // The end of a range is where its last frame ends.
     const us = sourceUs === span.source.endUs ? sourceUs - 2 * ROUNDING_US : sourceUs;
-    void this.screen.showStill(span.clip.sourceId, bySourceId(loaded.sources, span.clip.sourceId), us);
+    void this.screen.showStill(
+      span.clip.sourceId,
+      bySourceId(loaded.sources, span.clip.sourceId),
+      us,
+      loaded.steps === true,
+    );
   }
 
   private stop(): void {

@@ -34,7 +34,7 @@ export class Screen {
     return grid;
   }
 
-  async showStill(sourceId: string, source: Source, us: number): Promise<void> {
+  async showStill(sourceId: string, source: Source, us: number, expectsSteps: boolean): Promise<void> {
     const request = ++this.requests;
     const video = videoOf(source);
     // Listing a variable-rate file's frames can take a while, and its first frame needn't wait for that.
@@ -47,6 +47,7 @@ export class Screen {
         this.feed,
         { sourceId, source },
         grid,
+        expectsSteps,
         (image) => this.show(image, sourceId),
         this.onError,
       );

@@ -20,6 +20,7 @@ export class Stills {
     private readonly feed: PictureFeed,
     private readonly origin: Pick<PictureOrder, 'sourceId' | 'source'>,
     private readonly grid: FrameGrid,
+    private readonly expectsSteps: boolean,
     private readonly onPicture: (picture: ImageBitmap) => void,
     private readonly onError: (error: unknown) => void,
   ) {}
@@ -63,7 +64,7 @@ export class Stills {
   }
 
   private fetchNeighbours(): void {
-    if (this.fetching) return;
+    if (this.fetching || !this.expectsSteps) return;
     for (let distance = 1; distance <= MARGIN; distance++) {
       const [before, after] = [this.wanted - distance, this.wanted + distance];
       if (before >= 0 && !this.frames.has(before)) return void this.fetch(Math.max(0, before - RUN + 1), before + 1);

@@ -32,7 +32,7 @@ const MPEG2_RATES = [
   rate(60),
 ];
 /** Frames that a run of reversed pictures may hold at once, over all lanes. */
-export const REVERSE_BYTES = 200e6;
+export const REVERSE_BYTES = 130e6;
 const FULL_HD_PIXELS = 1920 * 1080;
 /** Each piece is held in memory until those before it are written. */
 const MOST_PIECE_BYTES = 16e6;

@@ -88,5 +88,5 @@ export interface GifPlan extends PlanSummary {
   readonly size: Size;
   readonly pieces: readonly PicturePiece<EvenSampling>[];
   readonly delays: readonly number[];
-  readonly lanes: number;
+  readonly decodingLanes: number;
 }

@@ -2,6 +2,7 @@ import { expose, proxy, transfer } from 'comlink';
 import { Logging, LogLevel } from 'mediabunny';
 import { FailureError, failureOf } from '../../../shared/model/failure';
 import { bytesPerSample } from '../../../shared/planning/plan';
+import { settleFile } from '../../files/worker/disk-file';
 import { EngineApi, Feed } from '../engine-api';
 import { transferFailures } from '../failure-transfer';
 import { adoptCore, compiledCore } from './ffmpeg/compiled-core';
@@ -48,10 +49,11 @@ const api: EngineApi = {
       reportedAt = performance.now();
       onProgress(most);
     });
-    return windDown(() => probe(file)).catch((error: unknown) => {
+    const [media] = await Promise.all([windDown(() => probe(file)), settleFile(path)]).catch((error: unknown) => {
       if (failureOf(error).code !== 'unreadable') throw error;
       throw new FailureError({ code: 'wrong-output', detail: "It couldn't be played." });
     });
+    return media;
   },
   cover: coverPicture,
   peaks: (source, track, count) => feed((signal) => peaks(source, track, count, signal)),

@@ -2,7 +2,7 @@ import { expose } from 'comlink';
 import { transferFailures } from '../../engine/failure-transfer';
 import { readBytes, unreadable } from '../byte-source';
 import { CopyApi } from '../copy-api';
-import { writeFile } from './disk-file';
+import { settleFile, writeFile } from './disk-file';
 import { freeBytes } from './free-bytes';
 
 const BLOCK_BYTES = 4 * 2 ** 20;
@@ -17,6 +17,7 @@ const api: CopyApi = {
         freeBytes(data);
       }
     });
+    await settleFile(path);
   },
 
   async stream(source, path, onProgress) {

@@ -18,9 +18,18 @@ export async function writeFile(path: string, fill: (write: ChunkWriter) => Prom
       // A full disk can show as a short write, with no error.
       if (access.write(data, { at: position }) !== data.length) throw new DOMException('', 'QuotaExceededError');
     });
-    access.flush();
   } finally {
     access.close();
   }
   return handle.getFile();
+}
+
+/** Waits until a file is on the disk itself, as one that is to be kept must be before a record names it. */
+export async function settleFile(path: string): Promise<void> {
+  const access = await (await fileHandleAt(path)).createSyncAccessHandle();
+  try {
+    access.flush();
+  } finally {
+    access.close();
+  }
 }

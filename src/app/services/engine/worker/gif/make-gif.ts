@@ -1,6 +1,6 @@
 import pMap from 'p-map';
-import { drawPicture } from '../../../../shared/geometry/draw-picture';
 import { pixelsOf } from '../../../../shared/geometry/rect';
+import { outputColour } from '../../../../shared/planning/colour';
 import { bySourceId } from '../../../../shared/planning/plan';
 import { GifPlan } from '../../../../shared/planning/video-plan';
 import { writeFile } from '../../../files/worker/disk-file';
@@ -11,8 +11,9 @@ import { openInput } from '../io/packet-io';
 import { Job, partsOf } from '../job';
 import { deviceFrames } from '../picture/device-frames';
 import { ffmpegFrames } from '../picture/ffmpeg-frames';
-import { displaySizeOf } from '../picture/frame-shaper';
+import { FrameShaper } from '../picture/frame-shaper';
 import { GIF_END, setDelay, splitGif } from './gif-frames';
+import { RgbaShrinker } from './planes-to-rgba';
 
 /** The palette is made from a square of pixels of this side, drawn evenly from all frames. */
 const SAMPLE_SIDE = 1024;
@@ -42,7 +43,7 @@ export async function makeGif(plan: GifPlan, path: string, job: Job): Promise<Fi
         part.onTime(++count * frameUs);
       }
     });
-  const staged = await pMap(plan.pieces, stage, { concurrency: plan.lanes });
+  const staged = await pMap(plan.pieces, stage, { concurrency: plan.decodingLanes });
 
   const raw = (side: string, position: number) => [
     '-f',
@@ -73,7 +74,7 @@ export async function makeGif(plan: GifPlan, path: string, job: Job): Promise<Fi
   ];
   const encode = async (file: File) =>
     splitGif(await ffmpegToBytes({ args, inputs: [file, palette], onTime: newPart(0.4).onTime }));
-  const gifs = await pMap(staged, encode, { concurrency: plan.lanes });
+  const gifs = await pMap(staged, encode, { concurrency: staged.length });
   const frames = gifs.flatMap((gif) => gif.frames);
   if (frames.length !== plan.delays.length)
     throw new Error(`The GIF got ${frames.length} of its ${plan.delays.length} frames.`);
@@ -91,13 +92,18 @@ export async function makeGif(plan: GifPlan, path: string, job: Job): Promise<Fi
 
 async function* rgbaFrames(piece: GifPlan['pieces'][number], job: Job): AsyncGenerator<Uint8Array<ArrayBuffer>> {
   const source = bySourceId(job.sources, piece.sourceId);
-  if (piece.decoder === 'ffmpeg') return yield* ffmpegFrames(source, piece, 'rgba', { onTime: job.stillWorking });
-  const { width, height } = piece.geometry.output;
-  const canvas = new OffscreenCanvas(width, height).getContext('2d', { alpha: false });
-  if (!canvas) throw new Error('No canvas could be made.');
-  using input = openInput(source.bytes);
-  for await (const { frame } of deviceFrames(input, source.media, piece.video, piece.sampling)) {
-    drawPicture(canvas, frame, displaySizeOf(frame), piece.geometry);
-    yield new Uint8Array(canvas.getImageData(0, 0, width, height).data.buffer);
+  const { video, geometry } = piece;
+  if (piece.decoder === 'ffmpeg') {
+    yield* ffmpegFrames(source, piece, 'rgba', { onTime: job.stillWorking });
+    return;
   }
+  const colour = outputColour([video], geometry.output);
+  const [shaper, shrinker] = [new FrameShaper(video, geometry, colour), new RgbaShrinker(geometry.output, colour)];
+  using input = openInput(source.bytes);
+  for await (const { frame } of deviceFrames(input, source.media, video, piece.sampling)) {
+    const planes = await shaper.planes(frame);
+    yield shrinker.convert(planes);
+    shaper.recycle(planes);
+  }
+  shaper.free();
 }

@@ -1,8 +1,9 @@
-import { Input, InputTrack, MATROSKA, MetadataTags, MP4, MPEG_TS, QTFF, StreamTarget, WEBM } from 'mediabunny';
+import { Input, InputTrack, MATROSKA, MetadataTags, MP4, MPEG_TS, QTFF, WEBM } from 'mediabunny';
 import { Track } from '../../../../shared/model/media-info';
 import { ByteSource } from '../../../files/byte-source';
 import { ChunkWriter } from '../../../files/worker/disk-file';
 import { PacketSource } from './packet-source';
+import { PacketTarget } from './packet-target';
 
 /** Only formats with a sure signature: given all of them, Mediabunny can take an MPG for an MP3. */
 const FORMATS = [MP4, QTFF, MATROSKA, WEBM, MPEG_TS];
@@ -16,8 +17,7 @@ export async function findTrack(input: Input, track: Track): Promise<InputTrack>
   return found;
 }
 
-export const diskTarget = (write: ChunkWriter): StreamTarget =>
-  new StreamTarget(new WritableStream({ write }), { chunked: true, chunkSize: 2 ** 21 });
+export const diskTarget = (write: ChunkWriter): PacketTarget => new PacketTarget(write);
 
 /** Only the recording date is carried over. */
 export function packetTags(recordedAt: string | null): MetadataTags {

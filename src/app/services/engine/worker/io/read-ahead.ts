@@ -1,7 +1,7 @@
 import { ByteSource, readBytes, readBytesInto } from '../../../files/byte-source';
 import { freeBytes } from '../../../files/worker/free-bytes';
 
-const BLOCK_BYTES = 4 * 2 ** 20;
+const BLOCK_BYTES = 2 * 2 ** 20;
 const BLOCKS_AHEAD = 3;
 /** Enough for picture and sound to be read at two distant places. */
 const BLOCKS_KEPT = 2 * (BLOCKS_AHEAD + 2);

@@ -25,7 +25,7 @@ export async function* picturePackets(
     const sink = new EncodedPacketSink(track);
     const first = await sink.getFirstKeyPacket({ verifyKeyPackets: true });
     if (!first) throw new Error('The picture has no key frame.');
-    let pastEnd = 0;
+    const pastEnd: EncodedPacket[] = [];
     for await (const packet of sink.packets(first, undefined, { verifyKeyPackets: true })) {
       // What is shown before the first key frame needs frames that the file doesn't have.
       if (packet.timestamp < first.timestamp) continue;
@@ -38,10 +38,16 @@ export async function* picturePackets(
         timestamp,
         duration: onGrid && packet.duration < frame * 1.5 ? frame : packet.duration,
       });
-      if (packet.timestamp < end - ROUNDING) {
-        if (pastEnd > 0) throw new Error('The clip ends on a frame that needs a later one.');
-        yield placed;
-      } else if (++pastEnd > MOST_REORDERED) break;
+      if (packet.timestamp >= end - ROUNDING) {
+        if (pastEnd.push(placed) > MOST_REORDERED) break;
+        continue;
+      }
+      // This frame may be built on later ones that an edit list hid. They stay, in an instant at the very end.
+      for (const hidden of pastEnd.splice(0)) {
+        const last = end - start + at;
+        yield hidden.clone({ timestamp: last - ROUNDING + (hidden.timestamp - last) * ROUNDING, duration: 0 });
+      }
+      yield placed;
     }
   }
 }

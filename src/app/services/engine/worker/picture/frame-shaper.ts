@@ -8,7 +8,6 @@ import { freeBytes } from '../../../files/worker/free-bytes';
 import { fillBlack, orientInto, planeBytes, Planes, planeViews, rgbaToPlanes } from './planes';
 
 const even = (value: number) => 2 * Math.round(value / 2);
-export const displaySizeOf = (frame: VideoFrame): Size => ({ width: frame.displayWidth, height: frame.displayHeight });
 
 /** Applies a geometry to the frames of a device's decoder, in the cheapest way that is right. Encoders do the scaling. */
 export class FrameShaper {
@@ -78,7 +77,7 @@ export class FrameShaper {
     const { width, height } = this.geometry.output;
     this.canvas ??= new OffscreenCanvas(width, height).getContext('2d', { alpha: false });
     if (!this.canvas) throw new Error('No canvas could be made.');
-    drawPicture(this.canvas, frame, displaySizeOf(frame), this.geometry);
+    drawPicture(this.canvas, frame, { width: frame.displayWidth, height: frame.displayHeight }, this.geometry);
     const planes = this.take({ width, height });
     rgbaToPlanes(this.canvas.getImageData(0, 0, width, height).data, planes, this.colour);
     return planes;

@@ -67,9 +67,11 @@ export async function* pieceFrames(
   }
   const source = bySourceId(job.sources, piece.sourceId);
   using input = openInput(source.bytes);
+  // A decoder's frames bring their own colour tags, and encoders that are given different ones can't be joined.
+  const oneSource = encoding.pieces.every(({ sourceId }) => sourceId === piece.sourceId);
   const shaper = new FrameShaper(piece.video, piece.geometry, encoding.colour);
   for await (const { frame, offsetUs } of deviceFrames(input, source.media, piece.video, sampling)) {
-    const visibleRect = shaper.visibleRect(frame);
+    const visibleRect = oneSource && shaper.visibleRect(frame);
     if (visibleRect) {
       yield new VideoFrame(frame, { visibleRect, ...timing(offsetUs) });
     } else {

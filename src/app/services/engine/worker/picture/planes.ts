@@ -101,7 +101,7 @@ function copyPlane(
   }
 }
 
-const RED_BLUE_WEIGHTS = { bt601: [0.299, 0.114], bt709: [0.2126, 0.0722], bt2020: [0.2627, 0.0593] } as const;
+export const RED_BLUE_WEIGHTS = { bt601: [0.299, 0.114], bt709: [0.2126, 0.0722], bt2020: [0.2627, 0.0593] } as const;
 
 export function rgbaToPlanes(rgba: Uint8ClampedArray, target: Planes, colour: Colour): void {
   const { width, height, data } = target;

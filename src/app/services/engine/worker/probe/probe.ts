@@ -62,9 +62,11 @@ export async function probe(source: ByteSource): Promise<MediaInfo> {
 
   const trackOf = (stream: ProbedStream): Track => {
     const startUs = startOf(stream, head);
-    // An MP4's edit list can end inside its last packet.
+    // An MP4's edit list can end inside its last packet of sound. A picture's stated length leaves out reordered frames.
     const editEndUs =
-      demuxer === 'mov' && editCount(stream, head) > 0 ? startUs + (timeUs(stream.duration) || Infinity) : Infinity;
+      stream.codec_type === 'audio' && editCount(stream, head) > 0
+        ? startUs + (timeUs(stream.duration) || Infinity)
+        : Infinity;
     return {
       index: stream.index,
       codec: stream.codec_name ?? stream.codec_tag_string ?? 'unknown',
