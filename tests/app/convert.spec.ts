@@ -190,3 +190,38 @@ test('too little space blocks the export, and a disk that fills up midway leaves
   await expect(app.get('failure')).toContainText('Not enough space');
   expect([...(await app.storedFiles('scratch/')), ...(await app.storedFiles('outputs/'))]).toEqual([]);
 });
+
+test('ten varied clips each fit their size limit, and use most of it', async ({ app }) => {
+  test.skip(process.env.MATRIX !== 'all', 'Part of the full matrix');
+  test.setTimeout(900_000);
+  const grain = (size, rate, amount) => `-f lavfi -i testsrc2=s=${size}:r=${rate}:d=10,noise=alls=${amount}:allf=t`;
+  const clips = [
+    [grain('1280x720', 30, 8), 1.5, 'mp4'],
+    [grain('720x1280', 60, 4), 1, 'mov'],
+    [grain('640x360', 24, 40), 0.5, 'mkv'],
+    [grain('1920x1080', 25, 3), 3, 'mp4'],
+    [grain('320x240', 15, 20), 0.2, '3gp'],
+    [grain('854x480', 30, 10), 1, 'avi'],
+    [grain('720x576', 25, 10), 2, 'mpg'],
+    [grain('640x640', 30, 6), 0.8, 'ts'],
+    ['-f lavfi -i mandelbrot=s=640x360 -t 10', 0.6, 'flv'],
+    ['-f lavfi -i life=s=480x270:mold=10:seed=1:r=30 -t 10', 1, 'm4v'],
+  ];
+  for (const [index, [picture, megabytes, target]] of clips.entries()) {
+    const source = fixture(
+      'varied.mp4',
+      index % 3 ? sound(10, MUSIC) : '',
+      picture,
+      `${H264} -preset ultrafast -crf 17`,
+    );
+    expect(statSync(source).size).toBeGreaterThan(megabytes * 1e6);
+    await app.home();
+    await app.open('convert', source);
+    await app.tap('size-other');
+    await app.get('size-limit').fill(String(megabytes));
+    const share = statSync(await app.export(`format-${target}`)).size / (megabytes * 1e6);
+    console.log(`${target}: ${(100 * share).toFixed(0)}% of ${megabytes} MB`);
+    expect.soft(share).toBeLessThanOrEqual(1);
+    expect.soft(share).toBeGreaterThanOrEqual(0.8);
+  }
+});

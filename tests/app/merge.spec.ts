@@ -124,3 +124,27 @@ for (const [route, webCodecs] of ROUTES) {
     });
   });
 }
+
+test('progress rises to the end and never goes back, through trim, speed and merge', async ({ app }) => {
+  const long = markedClip('long.avi', 16, '-c:v mpeg4 -q:v 2 -s 640x480 -c:a libmp3lame');
+  const jobs = {
+    edit: [long, () => app.trim(2, 15).then(() => app.setRange('speed', 1.25))],
+    merge: [[long, markedClip('A.mp4', 1)], () => {}],
+  };
+  for (const [tool, [files, choose]] of Object.entries(jobs)) {
+    await app.home();
+    await app.open(tool, files);
+    await choose();
+    await app.page.evaluate(() => {
+      window.percents = [];
+      const note = () =>
+        window.percents.push(Number(document.querySelector('[data-testid=percent]')?.ariaValueNow ?? NaN));
+      new MutationObserver(note).observe(document.body, { subtree: true, attributeFilter: ['aria-valuenow'] });
+    });
+    await app.exportEdit('format-avi');
+    const shown = await app.page.evaluate(() => window.percents.filter(Number.isFinite));
+    expect(shown).toEqual(shown.toSorted((a, b) => a - b));
+    expect(shown.filter((percent) => percent > 0 && percent < 90).length).toBeGreaterThan(0);
+    expect((await app.storedRecords('job')).every(({ progress }) => progress === 1)).toBe(true);
+  }
+});

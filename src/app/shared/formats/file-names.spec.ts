@@ -28,8 +28,8 @@ test.each([
   ['....mp3', 'export.mp3'],
 ])('%s leaves as %s', (name, safe) => expect(safeFileName(name)).toBe(safe));
 
-test('any name leaves as one visible, whole segment of at most 255 bytes, with its number and extension', () => {
-  fc.assert(
+test('any name leaves as one visible, whole segment of at most 255 bytes, with its number and extension', async () => {
+  await fc.assert(
     fc.property(anyText, (stem) => {
       const safe = safeFileName(`${stem} (2).flac`);
       expect(safe).toMatch(/^[^.\s/\\][^/\\\0]* \(2\)\.flac$/);

@@ -16,8 +16,8 @@ test('names a wrong length', () => {
   expect(findMismatch(expected, output({ durationUs: 4e6 }))).toBe('It lasted 0:04.000 instead of 0:10.000.');
 });
 
-test('passes exactly the lengths that the plan allows', () => {
-  fc.assert(
+test('passes exactly the lengths that the plan allows', async () => {
+  await fc.assert(
     fc.property(fc.integer({ min: 9.5e6, max: 10.5e6 }), (durationUs) => {
       expect(findMismatch(expected, output({ durationUs })) === null).toBe(durationUs >= 9.9e6 && durationUs <= 10.3e6);
     }),

@@ -72,14 +72,14 @@ test('says when a format has no such bitrate', () => {
   expect(notes).toEqual([expect.stringContaining('240 kbps')]);
 });
 
-test('lossless formats get the track as it is, and lossy ones what they can hold', () => {
+test('lossless formats get the track as it is, and lossy ones what they can hold', async () => {
   const track = fc.record({
     sampleRate: fc.constantFrom(8000, 11_025, 22_050, 32_000, 44_100, 48_000, 88_200, 192_000),
     channels: fc.integer({ min: 1, max: 8 }),
   });
   const cut = fc.tuple(fc.nat(9e6), fc.integer({ min: 50_000, max: 20e6 }));
   const choices = [fc.constantFrom(...AUDIO_FORMAT_IDS), fc.constantFrom(...BITRATES_KBPS)];
-  fc.assert(
+  await fc.assert(
     fc.property(track, cut, ...choices, (track, [startUs, lengthUs], format, bitrateKbps) => {
       const trim = { startUs, endUs: startUs + lengthUs };
       const { sound, expected, lossless } = plan(format, { tracks: [track], trim, bitrateKbps });

@@ -160,7 +160,8 @@ function expectedOf(
     durationUs,
     // Each track is checked for itself.
     shorterByUs: Infinity,
-    longerByUs: Infinity,
+    // Sound that runs far past an encoded picture shows that the source was longer than it seemed.
+    longerByUs: copied ? Infinity : Math.max(0, timeline[0].media.durationUs - durationUs) + 2 * SECOND_US,
     sizeBytes: withOverhead(pictureBytes + soundBytes(sounds), durationUs, container),
     sound: sounds.map((sound) =>
       sound.action === 'copy'

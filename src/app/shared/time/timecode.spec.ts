@@ -27,8 +27,8 @@ test.each(['', 'soon', '-1', '1e3', '1:', '1:2:3:4', '1.2.3'])('"%s" is no time'
   expect(parseTimecode(text)).toBeNull();
 });
 
-test('what is shown can be typed back, to the millisecond', () => {
-  fc.assert(
+test('what is shown can be typed back, to the millisecond', async () => {
+  await fc.assert(
     fc.property(fc.nat(86_400_000), (ms) => {
       expect(parseTimecode(formatTimecode(ms * 1000, 'milliseconds'))).toBe(ms * 1000);
     }),

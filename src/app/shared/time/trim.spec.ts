@@ -20,8 +20,8 @@ test('with a longest length, the end stops there and the start takes it along', 
   expect(moveHandle(range, 'startUs', 30_000, limited)).toEqual({ startUs: 30_000, endUs: 35_000 });
 });
 
-test('no run of moves breaks the rules', () => {
-  fc.assert(
+test('no run of moves breaks the rules', async () => {
+  await fc.assert(
     fc.property(moves, fc.constantFrom(undefined, 15_000), fc.boolean(), (steps, longestUs, snaps) => {
       const snap = snaps ? (us) => Math.round(us / 100) * 100 : undefined;
       let range = { startUs: 0, endUs: 10_000 };

@@ -35,8 +35,8 @@ describe('MP3', () => {
   };
   const reservoir = (frames) => frames.slice(0, -1).flatMap(({ data }) => [...data.subarray(SIDE_BYTES)]);
 
-  test('joins where the borrowed bytes fit, and copies just those, across frames', () => {
-    fc.assert(
+  test('joins where the borrowed bytes fit, and copies just those, across frames', async () => {
+    await fc.assert(
       fc.property(fc.nat(511), fc.nat(511), (free, needed) => {
         const [earlier, later] = [stream(10, free), stream(20, needed)];
         const before = reservoir(earlier);
@@ -86,10 +86,10 @@ describe('Vorbis', () => {
   });
 });
 
-test('a FLAC frame gets its number in the whole stream, under good checksums', () => {
+test('a FLAC frame gets its number in the whole stream, under good checksums', async () => {
   const packet = Uint8Array.of(0xff, 0xf8, 0x7d, 0x18, 0xc2, 0x80, 1, 2, 3, 4, 0, 9, 8, 7, 0, 0);
   const notSurrogate = fc.nat(0x10ffff).filter((number) => number >> 11 !== 0x1b);
-  fc.assert(
+  await fc.assert(
     fc.property(fc.oneof(fc.nat(3000), notSurrogate), (number) => {
       const [{ data }] = flacSplicer.place([packet], number * FLAC_BLOCK_SAMPLES);
       const header = [0xff, 0xf8, 0x7d, 0x18, ...new TextEncoder().encode(String.fromCodePoint(number)), 1, 2, 3, 4];
