@@ -12,10 +12,16 @@ async function convert(app, source, ...choices) {
 }
 
 const firstMarks = (path) => watch(path).marks()[0];
-const expectColours = (path, within) =>
-  firstMarks(path).colours.forEach((colour, i) =>
-    expect(colourGap(colour, COLOURS[UPRIGHT[i]]), path).toBeLessThan(within),
-  );
+
+/** Looks far from any edge, where compression rings. */
+function expectColours(path, within) {
+  const { width, height, frames } = watch(path);
+  [...UPRIGHT].forEach((name, i) => {
+    const at = 3 * (Math.round(height * (i >> 1 ? 0.9 : 0.1)) * width + Math.round(width * (i % 2 ? 0.9 : 0.1)));
+    expect(colourGap([...frames[0].pixels.subarray(at, at + 3)], COLOURS[name]), path).toBeLessThan(within);
+  });
+}
+
 const coded = (matrix, range) =>
   `-vf format=rgb24,scale=out_color_matrix=${matrix}:out_range=${range} -colorspace ${matrix} -color_primaries ${matrix} -color_trc ${matrix} -color_range ${range}`;
 

@@ -45,9 +45,10 @@ export class App {
   }
 
   async back() {
-    const url = this.page.url();
-    await this.page.locator('ion-back-button').filter({ visible: true }).click();
-    await this.page.waitForURL((now) => now.href !== url);
+    await this.settled();
+    const button = await this.page.locator('ion-back-button').filter({ visible: true }).elementHandle();
+    await button.click();
+    await button.waitForElementState('hidden');
     await this.settled();
   }
 

@@ -7,7 +7,7 @@ export interface Instance {
 }
 
 /** An instance takes some 30 ms to start, which a short job would spend several times over. */
-const SPARES = 2;
+const SPARES = 1;
 /** Each command leaks a little of the core's stack. */
 const MOST_RUNS = 16;
 

@@ -10,8 +10,8 @@ import { Orientation, UPRIGHT } from '../../../../shared/geometry/orientation';
 import { VideoTrack } from '../../../../shared/model/media-info';
 import { bySourceId } from '../../../../shared/planning/plan';
 import { toMicroseconds, toSeconds } from '../../../../shared/time/time-range';
-import { writeFile } from '../../../files/worker/disk-file';
-import { diskTarget, findTrack, packetTags } from '../io/packet-io';
+import { findTrack, packetTags } from '../io/packet-io';
+import { writeAside } from '../io/write-aside';
 import { Job } from '../job';
 import { OpenInputs } from './open-inputs';
 import { OpenPart, picturePackets, soundPackets } from './packet-streams';
@@ -38,9 +38,9 @@ export async function muxPackets(
   job: Job,
 ): Promise<File> {
   using inputs = new OpenInputs();
-  return await writeFile(file.path, async (write) => {
+  return await writeAside(file.path, async (target) => {
     const format = new (file.muxer === 'mov' ? MovOutputFormat : Mp4OutputFormat)({ fastStart: false });
-    const output = new Output({ format, target: diskTarget(write) });
+    const output = new Output({ format, target });
     const lanes: Lane[] = [];
     for (const track of tracks) lanes.push(await addTrack(output, track, inputs, job));
     output.setMetadataTags(packetTags(file.recordedAt));

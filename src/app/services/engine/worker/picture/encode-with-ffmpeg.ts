@@ -38,13 +38,14 @@ const mpegRate = ({ bitsPerSecond, bitrateIs }: PictureEncoding) => [
 
 const ENCODER_ARGS: Record<VideoCodecId, (encoding: PictureEncoding) => string[]> = {
   // The fastest preset, with the two tools that save most. `stitchable` gives every piece the same headers.
+  // Each piece may overspend by the buffer that it starts with, so that is only half full.
   h264: (encoding) => [
     '-c:v',
     'libx264',
     '-preset',
     'ultrafast',
     '-x264-params',
-    'cabac=1:deblock=0,0:stitchable=1',
+    'cabac=1:deblock=0,0:stitchable=1:vbv-init=0.5',
     ...x264Rate(encoding),
   ],
   mpeg4: (encoding) => ['-c:v', 'mpeg4', ...mpegRate(encoding)],

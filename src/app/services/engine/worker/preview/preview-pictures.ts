@@ -13,19 +13,28 @@ import { ffmpegFrames } from '../picture/ffmpeg-frames';
 import { packetTimeUs, probePackets } from '../probe/ffprobe';
 
 const REVERSE_BYTES = 64e6;
-const OPEN_INPUTS = 2;
+const KEPT_OPEN_MS = 10_000;
 
-/** Opening a long file takes a moment, and scrubbing asks for it again and again. */
-const inputs = new Map<string, Input>();
+/** Opening a long file takes a moment, and scrubbing asks for it again and again, so it stays open for a while. */
+const inputs = new Map<string, { input: Input; users: number; closing?: ReturnType<typeof setTimeout> }>();
 
-function inputFor({ sourceId, source }: PictureRequest): Input {
+function borrowInput({ sourceId, source }: PictureRequest): Disposable & { input: Input } {
   // A source's bytes change from the picked file to its copy, which has its id for a name.
   const key = `${sourceId} ${source.bytes instanceof File ? source.bytes.name : ''}`;
-  const input = inputs.get(key) ?? openInput(source.bytes);
-  inputs.delete(key);
-  inputs.set(key, input);
-  for (const old of [...inputs.keys()].slice(0, -OPEN_INPUTS)) inputs.delete(old);
-  return input;
+  const entry = inputs.get(key) ?? { input: openInput(source.bytes), users: 0 };
+  inputs.set(key, entry);
+  entry.users++;
+  clearTimeout(entry.closing);
+  const close = () => {
+    inputs.delete(key);
+    entry.input.dispose();
+  };
+  return {
+    input: entry.input,
+    [Symbol.dispose]() {
+      if (--entry.users === 0) entry.closing = setTimeout(close, inputs.size > 1 ? 0 : KEPT_OPEN_MS);
+    },
+  };
 }
 
 /** Whole stored frames, scaled down, in the sampling's order. */
@@ -44,7 +53,8 @@ export function previewPictures(request: PictureRequest, signal: AbortSignal): A
   async function* forwards(run: Sampling): AsyncGenerator<ImageBitmap> {
     if (request.decoder === 'device') {
       const scaling = { resizeWidth: size.width, resizeHeight: size.height, resizeQuality: 'low' } as const;
-      for await (const { frame } of deviceFrames(inputFor(request), source.media, video, run)) {
+      using borrowed = borrowInput(request);
+      for await (const { frame } of deviceFrames(borrowed.input, source.media, video, run)) {
         signal.throwIfAborted();
         yield await createImageBitmap(frame, scaling);
       }
