@@ -10,6 +10,7 @@ export default defineConfig({
   reporter: 'list',
   projects: [
     { name: 'app', testDir: 'tests/app' },
+    { name: 'install', testDir: 'tests/install', timeout: 900_000 },
     { name: 'corpus', testDir: 'tests/corpus', timeout: 1_800_000 },
   ],
 });

@@ -4,7 +4,7 @@ import { globSync, readFileSync } from 'node:fs';
 
 /** Adds the service worker to a finished build. Every browser that we support takes the WOFF2 fonts. */
 export async function buildServiceWorker(folder: string): Promise<void> {
-  const files = globSync('**/*.{html,js,css,wasm,woff2,svg,png,webmanifest}', { cwd: folder }).map((path) => ({
+  const files = globSync('**/*.{html,js,json,css,wasm,woff2,svg,png,webmanifest}', { cwd: folder }).map((path) => ({
     url: path.replaceAll('\\', '/'),
     revision: createHash('sha256')
       .update(readFileSync(`${folder}/${path}`))

@@ -59,6 +59,7 @@ export const routes: Routes = [
     loadComponent: () => import('./pages/export-settings/export-settings-page').then((m) => m.ExportSettingsPage),
   },
   { path: 'settings', loadComponent: () => import('./pages/settings/settings-page').then((m) => m.SettingsPage) },
+  { path: 'licences', loadComponent: () => import('./pages/licences/licences-page').then((m) => m.LicencesPage) },
   {
     path: 'progress/:id',
     canActivate: [recordExists('jobs', '/home/exports')],

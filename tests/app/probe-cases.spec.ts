@@ -1,7 +1,9 @@
+import { readFileSync } from 'node:fs';
 import { edited } from '../support/audio-inputs.ts';
-import { BEEPS, bytesFixture, fixture, from, H264, pattern, sound, video } from '../support/fixtures.ts';
+import { BEEPS, bytesFixture, fixture, from, H264, INPUT_FORMATS, pattern, sound, video } from '../support/fixtures.ts';
 import { expectBeeps, expectLength, expectSameSound, soundAsPlayed } from '../support/judge-audio.ts';
 import { beepTimes, listen, secondsOf } from '../support/listen.ts';
+import { markedClip, numbersIn, range } from '../support/marks.ts';
 import { expect, test } from '../support/test.ts';
 
 const firstHalf = (bytes) => bytes.subarray(0, bytes.length >> 1);
@@ -98,4 +100,21 @@ test('goes by content, not by extension, and takes a cover for no video', async 
 test('the sound of an AV1 video extracts', async ({ app }) => {
   await app.open('extract-audio', video('av1.mp4', 1, '-c:v libaom-av1 -cpu-used 8 -s 64x48 -c:a aac'));
   expectBeeps(await app.export(), [0.5]);
+});
+
+test('recordings put end to end, each with its own clock, play and convert as one', async ({ app }) => {
+  for (const [extension, secondStart] of [
+    ['ts', 0],
+    ['ts', 5000],
+    ['mpg', 0],
+  ]) {
+    const part = (first, start) =>
+      readFileSync(
+        markedClip(`part.${extension}`, 2, `${INPUT_FORMATS[extension]} -output_ts_offset ${start}`, { first }),
+      );
+    await app.open('edit', bytesFixture(`joined.${extension}`, Buffer.concat([part(0, 100), part(60, secondStart)])));
+    await expect(app.get('trim-end')).toHaveValue(/^0:04\.0/);
+    expect([...new Set(numbersIn(await app.exportEdit('quality-high')))]).toEqual(range(0, 120));
+    await app.tap('done');
+  }
 });

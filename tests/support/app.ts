@@ -132,21 +132,36 @@ export class App {
     await this.page.getByRole('alertdialog').waitFor({ state: 'detached' });
   }
 
-  /** The paths of all files that the app keeps, in a folder if one is given. */
-  async storedFiles(folder = '') {
-    const paths = await this.page.evaluate(async () => {
+  /** The size of each file that the app keeps, by its path. */
+  storedSizes() {
+    return this.page.evaluate(async () => {
       const walk = async (directory, prefix) => {
         const found = [];
+        // A file or folder can go while it is looked at.
         for await (const [name, entry] of directory) {
-          found.push(
-            ...(entry.kind === 'file' ? [prefix + name] : await walk(entry, `${prefix}${name}/`).catch(() => [])),
-          );
+          const looking =
+            entry.kind === 'file'
+              ? entry.getFile().then(({ size }) => [[prefix + name, size]])
+              : walk(entry, `${prefix}${name}/`);
+          found.push(...(await looking.catch(() => [])));
         }
         return found;
       };
-      return walk(await navigator.storage.getDirectory(), '');
+      return Object.fromEntries(await walk(await navigator.storage.getDirectory(), ''));
     });
-    return paths.filter((path) => path.startsWith(folder));
+  }
+
+  /** The paths of all files that the app keeps, in a folder if one is given. */
+  async storedFiles(folder = '') {
+    return Object.keys(await this.storedSizes()).filter((path) => path.startsWith(folder));
+  }
+
+  async storedBytes(path) {
+    const base64 = await this.page.evaluate(async ([folder, name]) => {
+      const directory = await (await navigator.storage.getDirectory()).getDirectoryHandle(folder);
+      return (await (await (await directory.getFileHandle(name)).getFile()).bytes()).toBase64();
+    }, path.split('/'));
+    return Buffer.from(base64, 'base64');
   }
 
   async storedRecords(kind) {

@@ -1,6 +1,5 @@
 import { Component, computed, inject, input } from '@angular/core';
 import { IonContent } from '@ionic/angular';
-import { MediaFactsPipe } from '../../pipes/media-facts.pipe';
 import { ExportForm } from '../../services/export/export-form';
 import { screenSources } from '../../services/files/screen-sources';
 import { Library } from '../../services/library/library';
@@ -8,7 +7,6 @@ import { Player } from '../../services/preview/player';
 import { previewOf } from '../../services/preview/preview';
 import { stemOf } from '../../shared/formats/file-names';
 import { singleClip } from '../../shared/model/composition';
-import { FileHeading } from '../../shared/ui/file-heading';
 import { formValue } from '../../shared/ui/form-value';
 import { PageHeader } from '../../shared/ui/page-header';
 import { SourcesHeading } from '../../shared/ui/sources-heading';
@@ -18,29 +16,20 @@ import { VideoWindow } from '../../shared/ui/video-window';
 
 @Component({
   selector: 'app-convert-page',
-  imports: [FileHeading, IonContent, PageHeader, MediaFactsPipe, SourcesHeading, StartBar, VideoChoices, VideoWindow],
+  imports: [IonContent, PageHeader, SourcesHeading, StartBar, VideoChoices, VideoWindow],
   providers: [Player],
   template: `
     <app-page-header heading="Convert" />
     <ion-content>
       <div class="column tight">
-        @if (sources.records().length > 1) {
-          <app-sources-heading [sources]="sources.records()" />
-        } @else {
-          <app-file-heading [name]="sources.first().fileName" [facts]="sources.first().media | mediaFacts" />
+        <app-sources-heading [sources]="sources.records()" />
+        @if (sources.records().length === 1) {
           <app-video-window [player]="player" [picture]="picture()" />
         }
         <app-video-choices [form]="form" [choices]="choices()" />
       </div>
     </ion-content>
-    <app-start-bar
-      action="Convert"
-      [plan]="job.plan()"
-      [batch]="job.batch()"
-      [failure]="job.failure()"
-      [disabled]="job.starting() || form.invalid"
-      (started)="job.start()"
-    />
+    <app-start-bar action="Convert" [job]="job" [disabled]="form.invalid" />
   `,
   styles: 'app-video-window { --picture-height: clamp(100px, 15vh, 320px); }',
 })

@@ -1,10 +1,5 @@
 <app-page-header heading="Edit">
-  <ion-button data-testid="undo" aria-label="Undo" [disabled]="!session.canUndo()" (click)="session.undo()">
-    <ion-icon slot="icon-only" [icon]="icons.arrowUndoSharp" aria-hidden="true" />
-  </ion-button>
-  <ion-button data-testid="redo" aria-label="Redo" [disabled]="!session.canRedo()" (click)="session.redo()">
-    <ion-icon slot="icon-only" [icon]="icons.arrowRedoSharp" aria-hidden="true" />
-  </ion-button>
+  <app-undo-keys [of]="session" />
 </app-page-header>
 @let view = zoom.view();
 @let wholeUs = whole().endUs - whole().startUs;

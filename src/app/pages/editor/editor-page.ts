@@ -1,13 +1,6 @@
 import { Component, computed, inject, input, linkedSignal, resource, signal, viewChild } from '@angular/core';
-import { IonButton, IonContent, IonIcon, IonRange, RangeCustomEvent } from '@ionic/angular';
-import {
-  addSharp,
-  arrowRedoSharp,
-  arrowUndoSharp,
-  chevronBackSharp,
-  chevronForwardSharp,
-  removeSharp,
-} from 'ionicons/icons';
+import { IonContent, IonIcon, IonRange, RangeCustomEvent } from '@ionic/angular';
+import { addSharp, chevronBackSharp, chevronForwardSharp, removeSharp } from 'ionicons/icons';
 import { TimecodePipe } from '../../pipes/timecode.pipe';
 import { screenSources } from '../../services/files/screen-sources';
 import { ProjectSession } from '../../services/library/project-session';
@@ -34,6 +27,7 @@ import { ScrubArea } from '../../shared/ui/scrub-area';
 import { Transport } from '../../shared/ui/transport';
 import { TrimFields } from '../../shared/ui/trim-fields';
 import { TrimSlider } from '../../shared/ui/trim-slider';
+import { UndoKeys } from '../../shared/ui/undo-keys';
 import { CropKeys } from './crop-keys';
 import { CropOverlay } from './crop-overlay';
 import { EditKeys } from './edit-keys';
@@ -49,7 +43,6 @@ const LONG_REVERSE_US = 60 * SECOND_US;
     CropOverlay,
     EditKeys,
     FilmstripView,
-    IonButton,
     IonContent,
     IonIcon,
     IonRange,
@@ -63,6 +56,7 @@ const LONG_REVERSE_US = 60 * SECOND_US;
     TrimFields,
     TrimSlider,
     TrimSteps,
+    UndoKeys,
   ],
   providers: [Player],
   templateUrl: './editor-page.html',
@@ -128,8 +122,6 @@ export class EditorPage {
   protected readonly audioModes: AudioMode[] = ['keep', 'mute', 'remove'];
   protected readonly icons = {
     addSharp,
-    arrowRedoSharp,
-    arrowUndoSharp,
     chevronBackSharp,
     chevronForwardSharp,
     removeSharp,

@@ -26,13 +26,7 @@ import { VideoChoices, videoChoicesForm, videoOutputOf } from '../../shared/ui/v
         <app-video-choices [form]="form" [choices]="choices()" />
       </div>
     </ion-content>
-    <app-start-bar
-      action="Export"
-      [plan]="job.plan()"
-      [failure]="job.failure()"
-      [disabled]="job.starting() || form.invalid"
-      (started)="job.start()"
-    />
+    <app-start-bar action="Export" [job]="job" [disabled]="form.invalid" />
   `,
 })
 export class ExportSettingsPage {

@@ -1,11 +1,7 @@
 <app-page-header heading="Extract Audio" />
 <ion-content>
   <div class="column">
-    @if (several()) {
-      <app-sources-heading [sources]="sources.records()" />
-    } @else {
-      <app-file-heading [name]="source().fileName" [facts]="source().media | mediaFacts" />
-    }
+    <app-sources-heading [sources]="sources.records()" />
     @if (tracks().length > 0) {
       @let durationUs = source().media.durationUs;
       @let positionUs = range().startUs + player.positionUs();
@@ -54,11 +50,4 @@
     }
   </div>
 </ion-content>
-<app-start-bar
-  action="Extract audio"
-  [plan]="job.plan()"
-  [batch]="job.batch()"
-  [failure]="job.failure()"
-  [disabled]="job.starting() || !!times()?.invalid()"
-  (started)="job.start()"
-/>
+<app-start-bar action="Extract audio" [job]="job" [disabled]="!!times()?.invalid()" />

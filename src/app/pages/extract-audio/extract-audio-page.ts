@@ -1,7 +1,6 @@
 import { Component, computed, effect, inject, input, linkedSignal, signal, untracked, viewChild } from '@angular/core';
 import { NonNullableFormBuilder } from '@angular/forms';
 import { IonContent } from '@ionic/angular';
-import { MediaFactsPipe } from '../../pipes/media-facts.pipe';
 import { TrackChoicesPipe } from '../../pipes/track-choices.pipe';
 import { ExportForm } from '../../services/export/export-form';
 import { screenSources } from '../../services/files/screen-sources';
@@ -17,7 +16,6 @@ import { playableTracks, soundTrack } from '../../shared/model/media-info';
 import { TimeRange } from '../../shared/time/time-range';
 import { asTrim, TrimRules } from '../../shared/time/trim';
 import { Choice, ChoiceKeys } from '../../shared/ui/choice';
-import { FileHeading } from '../../shared/ui/file-heading';
 import { formValue } from '../../shared/ui/form-value';
 import { PageHeader } from '../../shared/ui/page-header';
 import { ScrubArea } from '../../shared/ui/scrub-area';
@@ -44,10 +42,8 @@ const SHORTEST_US = 50_000;
   imports: [
     BitratePicker,
     ChoiceKeys,
-    FileHeading,
     IonContent,
     LabelFields,
-    MediaFactsPipe,
     PageHeader,
     ScrubArea,
     SourcesHeading,

@@ -25,10 +25,4 @@
     <app-choice legend="Frames a second" [choices]="rates" [control]="form.controls.fps" />
   </div>
 </ion-content>
-<app-start-bar
-  action="Make GIF"
-  [plan]="job.plan()"
-  [failure]="job.failure()"
-  [disabled]="job.starting() || !!times()?.invalid()"
-  (started)="job.start()"
-/>
+<app-start-bar action="Make GIF" [job]="job" [disabled]="!!times()?.invalid()" />

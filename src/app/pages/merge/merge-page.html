@@ -1,4 +1,4 @@
-<app-page-header heading="Merge" />
+<app-page-header heading="Merge"><app-undo-keys [of]="session" /></app-page-header>
 <ion-content>
   <div class="column tight">
     @for (refusal of refused(); track $index) {

@@ -26,6 +26,7 @@ import { Choice, ChoiceKeys } from '../../shared/ui/choice';
 import { Notice } from '../../shared/ui/notice';
 import { PageHeader } from '../../shared/ui/page-header';
 import { ProjectBar } from '../../shared/ui/project-bar';
+import { UndoKeys } from '../../shared/ui/undo-keys';
 import { VideoWindow } from '../../shared/ui/video-window';
 
 const DEFAULT_CANVAS: Canvas = { resolution: 'first', fit: 'letterbox' };
@@ -46,6 +47,7 @@ const DEFAULT_CANVAS: Canvas = { resolution: 'first', fit: 'letterbox' };
     Notice,
     PageHeader,
     ProjectBar,
+    UndoKeys,
     VideoWindow,
   ],
   providers: [Player],

@@ -1,7 +1,6 @@
 import { Component, computed, inject, input } from '@angular/core';
 import { FormControl } from '@angular/forms';
 import { IonContent } from '@ionic/angular';
-import { MediaFactsPipe } from '../../pipes/media-facts.pipe';
 import { ExportForm } from '../../services/export/export-form';
 import { screenSources } from '../../services/files/screen-sources';
 import { Player } from '../../services/preview/player';
@@ -11,7 +10,6 @@ import { stemOf } from '../../shared/formats/file-names';
 import { AudioMode, singleClip } from '../../shared/model/composition';
 import { VideoOutput } from '../../shared/model/export-request';
 import { Choice, ChoiceKeys } from '../../shared/ui/choice';
-import { FileHeading } from '../../shared/ui/file-heading';
 import { formValue } from '../../shared/ui/form-value';
 import { PageHeader } from '../../shared/ui/page-header';
 import { SourcesHeading } from '../../shared/ui/sources-heading';
@@ -20,30 +18,21 @@ import { VideoWindow } from '../../shared/ui/video-window';
 
 @Component({
   selector: 'app-mute-page',
-  imports: [ChoiceKeys, FileHeading, IonContent, PageHeader, MediaFactsPipe, SourcesHeading, StartBar, VideoWindow],
+  imports: [ChoiceKeys, IonContent, PageHeader, SourcesHeading, StartBar, VideoWindow],
   providers: [Player],
   template: `
     <app-page-header heading="Quick Mute" />
     <ion-content>
       <div class="column tight">
-        @if (sources.records().length > 1) {
-          <app-sources-heading [sources]="sources.records()" />
-        } @else {
-          <app-file-heading [name]="sources.first().fileName" [facts]="sources.first().media | mediaFacts" />
+        <app-sources-heading [sources]="sources.records()" />
+        @if (sources.records().length === 1) {
           <app-video-window [player]="player" [picture]="picture()" />
         }
         <app-choice legend="Sound" [choices]="modes" [control]="control" />
         <p class="soft">Some apps refuse a video that has no sound track. Mute suits them all.</p>
       </div>
     </ion-content>
-    <app-start-bar
-      [action]="mode() === 'mute' ? 'Mute' : 'Strip the sound'"
-      [plan]="job.plan()"
-      [batch]="job.batch()"
-      [failure]="job.failure()"
-      [disabled]="job.starting()"
-      (started)="job.start()"
-    />
+    <app-start-bar [action]="mode() === 'mute' ? 'Mute' : 'Strip the sound'" [job]="job" />
   `,
   styles: 'app-video-window { --picture-height: clamp(120px, 32vh, 400px); }',
 })

@@ -51,6 +51,7 @@ export class PickerPage implements OnDestroy {
   protected readonly reading = signal<string | null>(null);
   /** How much of the picked files the phone has copied, while it does. */
   protected readonly prepared = signal<number | null>(null);
+  private left = false;
   protected preparing = new AbortController();
   protected readonly refusals = signal<readonly Refusal[]>([]);
   protected readonly several = new FormControl(false, { nonNullable: true });
@@ -71,6 +72,7 @@ export class PickerPage implements OnDestroy {
   }
 
   ngOnDestroy(): void {
+    this.left = true;
     this.preparing.abort();
   }
 
@@ -111,6 +113,7 @@ export class PickerPage implements OnDestroy {
     const sources = [...this.held(), ...(await this.importer.import(files, tool, (name) => this.reading.set(name)))];
     void this.picker.discard?.(files.filter((file) => !sources.some((source) => source.fileName === file.name)));
     const enough = sources.length >= (tool.takes === 'clips' ? 2 : 1);
+    if (this.left) return;
     if (enough) await this.navigation.navigateForward(['/', tool.slug, sources.map(({ id }) => id).join()]);
     else this.refusals.set(this.importer.refused());
     this.held.set(enough ? [] : sources);

@@ -34,5 +34,10 @@
       <button class="key" data-testid="clear-cache" (click)="clearCache()">Clear cache</button>
       <p class="soft">Removes the app's copies of the files you picked. Your originals, projects and exports stay.</p>
     </section>
+    <section class="group">
+      <h2 class="label">About</h2>
+      <p class="soft">Everything happens on this device. The app uses no network, and collects nothing.</p>
+      <a class="key" data-testid="licences" routerLink="/licences">Licences</a>
+    </section>
   </div>
 </ion-content>

@@ -1,6 +1,7 @@
 import { Component, inject } from '@angular/core';
 import { takeUntilDestroyed } from '@angular/core/rxjs-interop';
 import { NonNullableFormBuilder, ReactiveFormsModule } from '@angular/forms';
+import { RouterLink } from '@angular/router';
 import { IonContent, IonToggle } from '@ionic/angular';
 import { concatMap } from 'rxjs';
 import { FileSizePipe } from '../../pipes/file-size.pipe';
@@ -15,7 +16,7 @@ import { CONTAINER_CHOICES } from '../../shared/ui/video-choices';
 
 @Component({
   selector: 'app-settings-page',
-  imports: [ChoiceKeys, FileSizePipe, IonContent, IonToggle, PageHeader, ReactiveFormsModule],
+  imports: [ChoiceKeys, FileSizePipe, IonContent, IonToggle, PageHeader, ReactiveFormsModule, RouterLink],
   templateUrl: './settings-page.html',
   styles: `
     .column {

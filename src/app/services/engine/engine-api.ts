@@ -27,7 +27,10 @@ export interface Feed<T> {
 export interface EngineApi {
   /** Readies ffmpeg.wasm, and returns its compiled core. Given another worker's, it needn't compile its own. */
   load(core?: WebAssembly.Module): Promise<WebAssembly.Module>;
-  probe(bytes: ByteSource): Promise<MediaInfo>;
+  /** Null for a file whose clock restarts midway. */
+  probe(bytes: ByteSource): Promise<MediaInfo | null>;
+  /** Copies such a file to `path` with a clock that runs on, and returns what the copy is. */
+  mendClock(bytes: ByteSource, path: string): Promise<MediaInfo>;
   /** Writes the plan's output to `path`, and returns what that file turned out to be. */
   run(plan: Plan, sources: SourcesById, path: string, onProgress: (done: number) => void): Promise<MediaInfo>;
   frameTimes(source: Source, video: VideoTrack): Promise<number[]>;

@@ -34,8 +34,12 @@ export class Engine {
     return { cores, packetCopy: true, streamCopy: true, decoders, encodesH264, fitting: null };
   }
 
-  probe(bytes: ByteSource): Promise<MediaInfo> {
+  probe(bytes: ByteSource): Promise<MediaInfo | null> {
     return this.viewer.call((api) => api.probe(bytes));
+  }
+
+  mendClock(bytes: ByteSource, path: string): Promise<MediaInfo> {
+    return this.viewer.call((api) => api.mendClock(bytes, path));
   }
 
   async run(

@@ -40,6 +40,7 @@ export class ExportQueue {
   private readonly waiting$ = new Subject<Entry>();
   /** The jobs whose turn came while their batch was paused. */
   private readonly held: Entry[] = [];
+  private readonly cancellations = new BroadcastChannel('cancellations');
   private lastQueuedMs = 0;
 
   /** The lack of space that holds the batch back. Single jobs still run. */
@@ -47,6 +48,12 @@ export class ExportQueue {
 
   constructor() {
     this.waiting$.pipe(concatMap((entry) => navigator.locks.request(TURN_LOCK, () => this.run(entry)))).subscribe();
+    this.cancellations.onmessage = ({ data }: MessageEvent<string[]>) => void this.cancelOwn(data);
+  }
+
+  /** Whether this tab runs the job, or will. */
+  has(id: string): boolean {
+    return this.entries.has(id);
   }
 
   /** Returns the job's id, once it is stored. */
@@ -71,7 +78,13 @@ export class ExportQueue {
     );
   }
 
-  async cancel(...ids: string[]): Promise<void> {
+  /** Also reaches the jobs of other tabs. */
+  cancel(...ids: string[]): Promise<void> {
+    this.cancellations.postMessage(ids);
+    return this.cancelOwn(ids);
+  }
+
+  private async cancelOwn(ids: readonly string[]): Promise<void> {
     const entries = ids.flatMap((id) => this.entries.get(id) ?? []);
     for (const entry of entries) entry.cancellation.abort();
     const waiting = entries.filter(({ id }) => this.jobs.get(id)?.status === 'queued');
@@ -131,6 +144,10 @@ export class ExportQueue {
     const job = this.jobs.get(id);
     if (!job || cancellation.signal.aborted) return;
     if (job.inBatch && this.pausedBy()) return void this.held.push(entry);
+    // Two tabs can both have taken up a job.
+    const made = await this.library.outputs.reload(id).catch(() => undefined);
+    if (cancellation.signal.aborted) return;
+    if (made) return this.finish(entry, { status: 'succeeded', progress: 1 });
     try {
       await this.update(id, { status: 'running', startedAt: now() });
       if (job.inBatch) await this.dropSpentSources();

@@ -1,17 +1,21 @@
 import { inject, Injectable } from '@angular/core';
 import { freeName } from '../../shared/formats/file-names';
+import { failureOf } from '../../shared/model/failure';
 import { OutputFile } from '../../shared/model/records';
 import { Source } from '../engine/engine-api';
+import { ifUnused, whileInUse } from '../files/locks';
 import { Workspace } from '../files/workspace';
 import { Library } from '../library/library';
 
+const TRASH = 'trash';
 const outputUri = (id: string) => `outputs/${id}`;
+const trashUri = (id: string) => `${TRASH}/${id}`;
 
 export type NewOutput = Omit<OutputFile, 'name' | 'uri' | 'createdAt' | 'savedToPhotos'> & { readonly stem: string };
 
 /**
  * The finished files. A file is in place before its record is written, and until then its job's record leads to it.
- * It also goes before its record, so that no crash leaves a file that nothing knows of.
+ * While its record is being removed it waits in the trash, from where a deletion can be finished or taken back.
  */
 @Injectable({ providedIn: 'root' })
 export class Outputs {
@@ -45,10 +49,30 @@ export class Outputs {
     if (output) await this.library.outputs.put({ ...output, name: this.freeName(stem, output) });
   }
 
-  async delete(id: string): Promise<void> {
-    await this.workspace.remove(outputUri(id));
-    await this.library.outputs.remove(id);
-    await this.library.jobs.remove(id);
+  delete(id: string): Promise<void> {
+    return whileInUse(id, async () => {
+      await this.workspace.move(outputUri(id), trashUri(id)).catch((error: unknown) => {
+        if (failureOf(error).code !== 'source-gone') throw error;
+      });
+      try {
+        await this.library.outputs.remove(id);
+      } catch (error) {
+        await this.workspace.move(trashUri(id), outputUri(id));
+        throw error;
+      }
+      await this.workspace.remove(trashUri(id));
+      await this.library.jobs.remove(id).catch(() => undefined); // The next launch removes it.
+    });
+  }
+
+  /** Finishes the deletions that a closed app had begun. */
+  async emptyTrash(): Promise<void> {
+    for (const id of await this.workspace.list(TRASH)) {
+      await ifUnused(id, async () => {
+        await this.library.outputs.remove(id);
+        await this.workspace.remove(trashUri(id));
+      });
+    }
   }
 
   removeUnlisted(id: string): Promise<void> {

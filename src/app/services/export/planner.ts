@@ -1,7 +1,6 @@
 import { inject, Injectable } from '@angular/core';
 import { sourceIdsOf } from '../../shared/model/composition';
 import { ExportRequest } from '../../shared/model/export-request';
-import { FailureError } from '../../shared/model/failure';
 import { Capabilities, MediaById, Plan } from '../../shared/planning/plan';
 import { planExport, spaceNeeded } from '../../shared/planning/plan-export';
 import { Engine } from '../engine/engine';
@@ -28,8 +27,8 @@ export class Planner {
     return Object.fromEntries(sources.map((source) => [source.id, source.media]));
   }
 
-  async requireSpace(plan: Plan): Promise<void> {
-    const neededBytes = Math.max(spaceNeeded(plan), this.workspace.copiesOnCommit ? 2 * plan.expected.sizeBytes : 0);
-    if (neededBytes > (await this.workspace.freeBytes())) throw new FailureError({ code: 'no-space', neededBytes });
+  requireSpace(plan: Plan): Promise<void> {
+    const whileCommitted = this.workspace.copiesOnCommit ? 2 * plan.expected.sizeBytes : 0;
+    return this.workspace.requireSpace(Math.max(spaceNeeded(plan), whileCommitted));
   }
 }

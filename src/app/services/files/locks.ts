@@ -18,3 +18,12 @@ export async function markAllInUse(ids: readonly string[]): Promise<Release> {
 export async function ifUnused(id: string, action: () => Promise<void>): Promise<void> {
   await navigator.locks.request(id, { ifAvailable: true }, (lock) => (lock ? action() : undefined));
 }
+
+export async function whileInUse<T>(id: string, action: () => Promise<T>): Promise<T> {
+  return navigator.locks.request(id, { mode: 'shared' }, action);
+}
+
+/** As `ifUnused`, but waits for that. */
+export async function whenUnused<T>(id: string, action: () => Promise<T>): Promise<T> {
+  return navigator.locks.request(id, action);
+}

@@ -18,7 +18,23 @@ export async function fileHandleAt(path: string, options?: { create: true }): Pr
 
 export const fileAt = async (path: string): Promise<File> => (await fileHandleAt(path)).getFile();
 
-export const isMissing = (error: unknown): boolean => error instanceof DOMException && error.name === 'NotFoundError';
+export async function namesIn(path: string): Promise<string[]> {
+  const names = [];
+  for await (const name of (await folderAt(path)).keys()) names.push(name);
+  return names;
+}
+
+/** In every browser that we support, but not yet in TypeScript's library. */
+interface MovableHandle extends FileSystemFileHandle {
+  move(folder: FileSystemDirectoryHandle, name: string): Promise<void>;
+}
+
+export async function moveFile(from: string, to: string): Promise<void> {
+  const [folder, name] = splitPath(to);
+  await ((await fileHandleAt(from)) as MovableHandle).move(await folderAt(folder), name);
+}
+
+const isMissing = (error: unknown): boolean => error instanceof DOMException && error.name === 'NotFoundError';
 
 /** Removes a file or a whole folder. One that isn't there counts as removed. */
 export async function removeAt(path: string): Promise<void> {

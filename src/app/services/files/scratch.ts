@@ -1,6 +1,6 @@
 import pRetry from 'p-retry';
 import { ifUnused } from './locks';
-import { folderAt, removeAt } from './opfs';
+import { namesIn, removeAt } from './opfs';
 
 const ROOT = 'scratch';
 
@@ -15,7 +15,5 @@ export const clearScratch = (jobId: string): Promise<void> => removeWhenFree(scr
 
 /** Removes what jobs that no longer run have left behind. */
 export async function sweepScratch(): Promise<void> {
-  const jobIds = [];
-  for await (const name of (await folderAt(ROOT)).keys()) jobIds.push(name);
-  await Promise.all(jobIds.map((id) => ifUnused(id, () => clearScratch(id))));
+  await Promise.all((await namesIn(ROOT)).map((id) => ifUnused(id, () => clearScratch(id))));
 }

@@ -1,14 +1,14 @@
 import { inject, Injectable } from '@angular/core';
-import pLimit from 'p-limit';
-import { filter, firstValueFrom } from 'rxjs';
-import { sourceIdsOf } from '../../shared/model/composition';
 import { FailureError } from '../../shared/model/failure';
+import { SPACE_MARGIN } from '../../shared/model/limits';
 import { MediaInfo } from '../../shared/model/media-info';
-import { ExportJob, SourceMedia } from '../../shared/model/records';
+import { SourceMedia } from '../../shared/model/records';
 import { Source, SourcesById } from '../engine/engine-api';
 import { Library } from '../library/library';
 import { ByteSource } from './byte-source';
-import { ifUnused, markInUse } from './locks';
+import { ifUnused, markInUse, whileInUse } from './locks';
+import { clearScratch, scratchFolder } from './scratch';
+import { copyUri, SourceCopies } from './source-copies';
 import { Workspace } from './workspace';
 
 export interface PickedFile {
@@ -17,54 +17,50 @@ export interface PickedFile {
   readonly bytes: ByteSource;
 }
 
-const SPACE_MARGIN = 1.5;
-const copyUri = (id: string) => `sources/${id}`;
-
 /** The files that the user has picked. Work starts from the picked file at once; its workspace copy is made behind. */
 @Injectable({ providedIn: 'root' })
 export class Sources {
+  private readonly copies = inject(SourceCopies);
   private readonly library = inject(Library);
   private readonly workspace = inject(Workspace);
-  /** Picked files that have no copy yet. */
-  private readonly uncopied = new Map<string, ByteSource>();
-  private readonly copies = new Map<string, Promise<void>>();
-  private readonly oneAtATime = pLimit(1);
 
-  async add(file: PickedFile, media: MediaInfo): Promise<SourceMedia> {
+  add(file: PickedFile, media: MediaInfo): Promise<SourceMedia> {
     const id = crypto.randomUUID();
-    const source = {
-      id,
-      origin: file.origin,
-      fileName: file.name,
-      media,
-      uri: null,
-      importedAt: new Date().toISOString(),
-    };
-    const release = await markInUse(id);
-    await this.library.sources.put(source);
-    this.uncopied.set(id, file.bytes);
-    // If there can be no copy, the picked file serves for as long as this tab lives.
-    this.startCopy(source, file.bytes).then(release, () => undefined);
-    return source;
+    return whileInUse(id, async () => {
+      const source = await this.store(id, file, media);
+      const release = await markInUse(id);
+      // If there can be no copy, the picked file serves for as long as this tab lives.
+      this.copies.start(source, file.bytes).then(release, () => undefined);
+      return source;
+    });
+  }
+
+  /** For a file that can't be used as it is. What `remake` writes to its path becomes the workspace copy. */
+  addRemade(file: PickedFile, remake: (path: string) => Promise<MediaInfo>): Promise<SourceMedia> {
+    const id = crypto.randomUUID();
+    return whileInUse(id, async () => {
+      await this.workspace.requireSpace(file.bytes.size * SPACE_MARGIN);
+      const path = `${scratchFolder(id)}/source`;
+      try {
+        const source = { ...(await this.store(id, file, await remake(path))), uri: copyUri(id) };
+        await this.workspace.commit(path, source.uri);
+        await this.library.sources.put(source);
+        return source;
+      } finally {
+        await clearScratch(id);
+      }
+    });
   }
 
   async open(id: string): Promise<Source> {
     const source = this.library.sources.get(id);
-    const bytes = source?.uri ? await this.workspace.open(source.uri).catch(() => null) : this.uncopied.get(id);
+    const bytes = source?.uri ? await this.workspace.open(source.uri).catch(() => null) : this.copies.pickedFile(id);
     if (!source || !bytes) throw new FailureError({ code: 'source-gone' });
     return { bytes, media: source.media };
   }
 
   async openAll(ids: readonly string[]): Promise<SourcesById> {
     return Object.fromEntries(await Promise.all(ids.map(async (id) => [id, await this.open(id)] as const)));
-  }
-
-  /** Resolves once the source has its workspace copy. If there was no room for one, tries again. */
-  async whenCopied(id: string): Promise<void> {
-    const [source, bytes] = [this.library.sources.get(id), this.uncopied.get(id)];
-    if (source?.uri) return;
-    if (!source || !bytes) throw new FailureError({ code: 'source-gone' });
-    await (this.copies.get(id) ?? this.startCopy(source, bytes));
   }
 
   /** Removes a source, unless a screen, a job or its own copying is using it, or `isNeeded` says so then. */
@@ -81,36 +77,14 @@ export class Sources {
     }
   }
 
+  private async store(id: string, { name, origin }: PickedFile, media: MediaInfo): Promise<SourceMedia> {
+    const source = { id, origin, fileName: name, media, uri: null, importedAt: new Date().toISOString() };
+    await this.library.sources.put(source);
+    return source;
+  }
+
   private async remove(id: string): Promise<void> {
     await this.workspace.remove(copyUri(id));
     await this.library.sources.remove(id);
-  }
-
-  private startCopy(source: SourceMedia, bytes: ByteSource): Promise<void> {
-    const copying = this.oneAtATime(() => this.copy(source, bytes)).finally(() => this.copies.delete(source.id));
-    this.copies.set(source.id, copying);
-    return copying;
-  }
-
-  private async copy(source: SourceMedia, bytes: ByteSource): Promise<void> {
-    const neededBytes = bytes.size * SPACE_MARGIN;
-    if (neededBytes > (await this.workspace.freeBytes())) throw new FailureError({ code: 'no-space', neededBytes });
-    const uri = copyUri(source.id);
-    try {
-      await this.workspace.copyIn(bytes, uri, () => this.whenCopyingMayGoOn());
-      await this.library.sources.put({ ...source, uri });
-      this.uncopied.delete(source.id);
-    } catch (error) {
-      await this.workspace.remove(uri);
-      throw error;
-    }
-  }
-
-  /** Copying gives way to a running job, unless a waiting one needs a copy to outlive the app. */
-  private async whenCopyingMayGoOn(): Promise<void> {
-    const needsCopy = (job: ExportJob) =>
-      job.status === 'queued' && sourceIdsOf(job.request.composition).some((id) => this.uncopied.has(id));
-    const mayGoOn = (jobs: ExportJob[]) => jobs.every((job) => job.status !== 'running') || jobs.some(needsCopy);
-    await firstValueFrom(this.library.jobs.all$.pipe(filter(mayGoOn)));
   }
 }

@@ -1,14 +1,10 @@
 import { Injectable } from '@angular/core';
 import { proxy } from 'comlink';
+import { FailureError } from '../../shared/model/failure';
 import { WorkerLink } from '../engine/worker-link';
 import { ByteSource } from './byte-source';
 import { CopyApi } from './copy-api';
-import { fileAt, fileHandleAt, folderAt, removeAt, splitPath } from './opfs';
-
-/** In every browser that we support, but not yet in TypeScript's library. */
-interface MovableHandle extends FileSystemFileHandle {
-  move(folder: FileSystemDirectoryHandle, name: string): Promise<void>;
-}
+import { fileAt, moveFile, namesIn, removeAt } from './opfs';
 
 const CHROMIUM_REPORTED_ROOM = 10 * 2 ** 30;
 
@@ -34,16 +30,28 @@ export class Workspace {
 
   /** Takes over a finished file from scratch space. It appears at `uri` whole, or not at all. */
   commit(scratchPath: string, uri: string, signal?: AbortSignal): Promise<void>;
-  async commit(scratchPath: string, uri: string): Promise<void> {
-    const [folder, name] = splitPath(uri);
-    await ((await fileHandleAt(scratchPath)) as MovableHandle).move(await folderAt(folder), name);
+  commit(scratchPath: string, uri: string): Promise<void> {
+    return moveFile(scratchPath, uri);
+  }
+
+  /** Takes no room, so it also works on a full disk. */
+  move(from: string, to: string): Promise<void> {
+    return moveFile(from, to);
+  }
+
+  list(folder: string): Promise<string[]> {
+    return namesIn(folder);
   }
 
   remove(uri: string): Promise<void> {
     return removeAt(uri);
   }
 
-  async freeBytes(): Promise<number> {
+  async requireSpace(neededBytes: number): Promise<void> {
+    if (neededBytes > (await this.freeBytes())) throw new FailureError({ code: 'no-space', neededBytes });
+  }
+
+  protected async freeBytes(): Promise<number> {
     const { quota = Infinity, usage = 0 } = await navigator.storage.estimate();
     // Chromium hides the true quota, and reports this much room whenever it has more.
     return quota - usage >= CHROMIUM_REPORTED_ROOM ? Infinity : quota - usage;

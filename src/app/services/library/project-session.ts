@@ -6,6 +6,7 @@ import { Composition, sourceIdsOf } from '../../shared/model/composition';
 import { LONGEST_PROJECT_NAME, Project } from '../../shared/model/records';
 import { Prompts } from '../device/prompts';
 import { Draft, EXPORT_SETTINGS_URL } from '../export/draft';
+import { SourceCopies } from '../files/source-copies';
 import { Sources } from '../files/sources';
 import { whileOnScreen } from '../preview/on-screen';
 import { Thumbnails } from '../preview/thumbnails';
@@ -13,6 +14,7 @@ import { Library } from './library';
 
 /** The work that is open in the Editor or in Merge: its history, and its saving. Must be made while a page is made. */
 export class ProjectSession {
+  private readonly copies = inject(SourceCopies);
   private readonly draft = inject(Draft);
   private readonly library = inject(Library);
   private readonly navigation = inject(NavController);
@@ -89,7 +91,7 @@ export class ProjectSession {
     this.saving.set(true);
     const history = this.history();
     await this.prompts.attempt(async () => {
-      for (const id of sourceIdsOf(history.present)) await this.sources.whenCopied(id);
+      for (const id of sourceIdsOf(history.present)) await this.copies.finish(id);
       const [{ sourceId, edits }] = history.present.clips;
       const thumbnail = await this.thumbnails.poster(sourceId, await this.sources.open(sourceId), edits);
       const updatedAt = new Date().toISOString();

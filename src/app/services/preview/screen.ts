@@ -13,7 +13,7 @@ export class Screen {
   private readonly engine = inject(Engine);
   private readonly feed = inject(PictureFeed);
   private readonly grids = new Map<string, Promise<FrameGrid>>();
-  private stills: { sourceId: string; of: Stills } | null = null;
+  private stills: Stills | null = null;
   /** The frame on show, when no `Stills` will close it. */
   private owned: ImageBitmap | undefined;
   private requests = 0;
@@ -38,12 +38,12 @@ export class Screen {
     const request = ++this.requests;
     const video = videoOf(source);
     // Listing a variable-rate file's frames can take a while, and its first frame needn't wait for that.
-    const atStart = us <= video.startUs && !this.picture();
+    const atStart = video.variableRate && us <= video.startUs && !this.picture();
     const grid = atStart ? new FrameGrid(video) : await this.gridOf(sourceId, source);
     if (request !== this.requests) return;
-    if (this.stills?.sourceId !== sourceId) {
+    if (this.stills?.grid !== grid) {
       this.release();
-      const stills = new Stills(
+      this.stills = new Stills(
         this.feed,
         { sourceId, source },
         grid,
@@ -51,9 +51,8 @@ export class Screen {
         (image) => this.show(image, sourceId),
         this.onError,
       );
-      this.stills = { sourceId: atStart && video.variableRate ? '' : sourceId, of: stills };
     }
-    this.stills.of.show(us);
+    this.stills.show(us);
   }
 
   /** Resolves when the first frame is there, and goes on until `signal` is aborted. */
@@ -74,7 +73,7 @@ export class Screen {
   release(): void {
     this.requests++;
     this.owned = this.picture()?.image;
-    this.stills?.of.release(this.owned);
+    this.stills?.release(this.owned);
     this.stills = null;
   }
 

@@ -19,7 +19,7 @@ export class Stills {
   constructor(
     private readonly feed: PictureFeed,
     private readonly origin: Pick<PictureOrder, 'sourceId' | 'source'>,
-    private readonly grid: FrameGrid,
+    readonly grid: FrameGrid,
     private readonly expectsSteps: boolean,
     private readonly onPicture: (picture: ImageBitmap) => void,
     private readonly onError: (error: unknown) => void,

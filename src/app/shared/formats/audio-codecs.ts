@@ -7,6 +7,8 @@ export type AudioCodec =
 
 export const LOSSY_SAMPLE_RATES = [44_100, 48_000] as const;
 
+export const AAC_FRAME_SAMPLES = 1024;
+
 export const AUDIO_CODECS: Record<AudioCodecId, AudioCodec> = {
   mp3: { lossless: false, maxKbps: () => 320 },
   // An AAC frame holds at most 6144 bits a channel for its 1024 samples.

@@ -32,3 +32,8 @@ export function shrinkTo(size: Size, longSide: number): Size {
   const scale = Math.min(1, longSide / Math.max(size.width, size.height));
   return { width: Math.max(1, Math.round(size.width * scale)), height: Math.max(1, Math.round(size.height * scale)) };
 }
+
+export const FULL_HD_PIXELS = 1920 * 1080;
+
+/** The size of a picture in 8-bit 4:2:0. */
+export const planeBytes = (size: Size): number => pixelsOf(size) * 1.5;

@@ -8,3 +8,6 @@ export const LIMITS = {
   sidePx: 8192,
   durationUs: 24 * 3600 * SECOND_US,
 } as const;
+
+/** How many times its size a new file must find free. */
+export const SPACE_MARGIN = 1.5;

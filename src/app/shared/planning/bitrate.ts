@@ -1,5 +1,5 @@
 import { VideoCodecId } from '../formats/containers';
-import { pixelsOf, Size } from '../geometry/rect';
+import { FULL_HD_PIXELS, pixelsOf, Size } from '../geometry/rect';
 import { Quality } from '../model/export-request';
 import { VideoTrack } from '../model/media-info';
 import { valueOf } from '../time/rational';
@@ -32,7 +32,6 @@ export const QUALITIES: Record<Quality, { shortSide: number; mostBitsPerPixel: n
 
 /** Below this at 1080p, fast encoders fall apart whatever the picture. Smaller pictures need more for each pixel. */
 const FEWEST_BITS_PER_PIXEL = 0.015;
-const FULL_HD_PIXELS = 1920 * 1080;
 const FEWEST_BITS_PER_SECOND = 160_000;
 
 /** What the hungriest source needs, up to what the quality allows. */

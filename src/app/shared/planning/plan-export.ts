@@ -1,6 +1,6 @@
 import { ExportRequest } from '../model/export-request';
 import { FailureError } from '../model/failure';
-import { LIMITS } from '../model/limits';
+import { LIMITS, SPACE_MARGIN } from '../model/limits';
 import { durationOf, timelineOf } from '../time/timeline';
 import { bySourceId, Capabilities, MediaById, Plan } from './plan';
 import { planAudioFile } from './plan-audio-file';
@@ -19,4 +19,5 @@ export function planExport({ composition, output }: ExportRequest, media: MediaB
 }
 
 /** The spec's margin over the estimate, or the job's true peak if that is more. */
-export const spaceNeeded = (plan: Plan): number => Math.ceil(Math.max(plan.expected.sizeBytes * 1.5, plan.peakBytes));
+export const spaceNeeded = (plan: Plan): number =>
+  Math.ceil(Math.max(plan.expected.sizeBytes * SPACE_MARGIN, plan.peakBytes));

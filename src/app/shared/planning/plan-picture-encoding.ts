@@ -1,6 +1,6 @@
 import { VideoCodecId } from '../formats/containers';
 import { Framing, geometryOf } from '../geometry/geometry';
-import { pixelsOf, Size } from '../geometry/rect';
+import { FULL_HD_PIXELS, pixelsOf, planeBytes, Size } from '../geometry/rect';
 import { clamp } from '../model/clamp';
 import { keepsTiming } from '../model/composition';
 import { Rational, valueOf } from '../time/rational';
@@ -33,7 +33,6 @@ const MPEG2_RATES = [
 ];
 /** Frames that a run of reversed pictures may hold at once, over all lanes. */
 export const REVERSE_BYTES = 130e6;
-const FULL_HD_PIXELS = 1920 * 1080;
 /** Each piece is held in memory until those before it are written. */
 const MOST_PIECE_BYTES = 16e6;
 const SHORTEST_PIECE_S = 1.5;
@@ -116,7 +115,7 @@ export function planPictureEncoding(timeline: Timeline, wish: PictureWish, devic
     // ffmpeg.wasm holds all the frames of a piece that it reverses, or that it is given decoded.
     const held =
       !deviceEncodes && (piece.decoder === 'device' || (isEven(piece.sampling) && piece.sampling.stepUs < 0));
-    const frameBytes = 1.5 * pixelsOf(piece.decoder === 'device' ? piece.video : size);
+    const frameBytes = planeBytes(piece.decoder === 'device' ? piece.video : size);
     return splitPiece(piece, Math.min(perPiece, held ? REVERSE_BYTES / 2 / lanes / frameBytes : Infinity), fps);
   });
 

@@ -4,7 +4,7 @@ import { IonIcon } from '@ionic/angular';
 @Component({
   selector: 'app-empty-state',
   imports: [IonIcon],
-  template: '<ion-icon [icon]="icon()" aria-hidden="true" /><p>{{ message() }}</p><ng-content />',
+  template: '<ion-icon [icon]="icon()" aria-hidden="true" /><p>{{ message() }}</p>',
   styles: `
     :host {
       display: flex;

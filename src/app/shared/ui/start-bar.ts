@@ -1,4 +1,4 @@
-import { Component, computed, input, output } from '@angular/core';
+import { Component, computed, input, Signal } from '@angular/core';
 import { Failure } from '../model/failure';
 import { describeFailure } from '../model/failure-message';
 import { Batch, batchNotes, describeBatch } from '../planning/batch';
@@ -6,6 +6,14 @@ import { describePlan } from '../planning/describe-plan';
 import { Plan } from '../planning/plan';
 import { ActionBar } from './action-bar';
 import { Notice } from './notice';
+
+export interface Startable {
+  readonly plan: Signal<Plan | null>;
+  readonly batch: Signal<Batch | null>;
+  readonly failure: Signal<Failure | null>;
+  readonly starting: Signal<boolean>;
+  start(): Promise<void>;
+}
 
 /** The main key of a tool, under a line that says what it will do, or why it can't. */
 @Component({
@@ -33,7 +41,12 @@ import { Notice } from './notice';
           }
         </div>
       }
-      <button class="key main" data-testid="start" [disabled]="!plan() || disabled()" (click)="started.emit()">
+      <button
+        class="key main"
+        data-testid="start"
+        [disabled]="!plan() || disabled() || job().starting()"
+        (click)="job().start()"
+      >
         {{ action() }}
       </button>
     </app-action-bar>
@@ -59,11 +72,12 @@ import { Notice } from './notice';
 })
 export class StartBar {
   readonly action = input.required<string>();
-  readonly plan = input.required<Plan | null>();
-  readonly batch = input<Batch | null>(null);
-  readonly failure = input.required<Failure | null>();
+  readonly job = input.required<Startable>();
+  /** For a form that holds a mistake. */
   readonly disabled = input(false);
-  readonly started = output();
+  protected readonly plan = computed(() => this.job().plan());
+  protected readonly batch = computed(() => this.job().batch());
+  protected readonly failure = computed(() => this.job().failure());
   protected readonly describe = describeFailure;
   protected readonly summary = computed(() => {
     const [plan, batch] = [this.plan(), this.batch()];

@@ -15,24 +15,22 @@ let fields = 0;
   host: { class: 'group' },
   template: `
     <label class="label" [for]="id">{{ handle() === 'startUs' ? 'Start' : 'End' }}</label>
-    <div class="row">
-      <ng-content select="[before]" />
-      <input
-        #field
-        class="field counter grow"
-        autocomplete="off"
-        enterkeyhint="done"
-        [id]="id"
-        [formControl]="control"
-        [attr.data-testid]="handle() === 'startUs' ? 'trim-start' : 'trim-end'"
-        [attr.aria-invalid]="!!problem()"
-        [attr.aria-describedby]="id + '-problem'"
-        (input)="send()"
-        (blur)="settle()"
-        (keydown.enter)="field.blur()"
-      />
-      <ng-content />
-    </div>
+
+    <input
+      #field
+      class="field counter"
+      autocomplete="off"
+      enterkeyhint="done"
+      [id]="id"
+      [formControl]="control"
+      [attr.data-testid]="handle() === 'startUs' ? 'trim-start' : 'trim-end'"
+      [attr.aria-invalid]="!!problem()"
+      [attr.aria-describedby]="id + '-problem'"
+      (input)="send()"
+      (blur)="settle()"
+      (keydown.enter)="field.blur()"
+    />
+
     @if (problem()) {
       <p class="error" role="alert" [id]="id + '-problem'">{{ problem() }}</p>
     }

@@ -1,5 +1,6 @@
 import { Component, computed, input, output, viewChild } from '@angular/core';
 import { IonRange, RangeCustomEvent } from '@ionic/angular';
+import { clamp } from '../model/clamp';
 import { lengthUs, TimeRange } from '../time/time-range';
 import { Handle, moveHandle, TrimRules } from '../time/trim';
 
@@ -41,8 +42,7 @@ export class TrimSlider {
   private readonly slider = viewChild.required(IonRange);
   private readonly span = computed(() => this.view() ?? this.rules().bounds);
   protected readonly knobs = computed(() => {
-    const knob = (us: number) =>
-      Math.round(Math.max(0, Math.min(1, (us - this.span().startUs) / lengthUs(this.span()))) * STEPS);
+    const knob = (us: number) => Math.round(clamp((us - this.span().startUs) / lengthUs(this.span()), 0, 1) * STEPS);
     return { lower: knob(this.range().startUs), upper: knob(this.range().endUs) };
   });
 

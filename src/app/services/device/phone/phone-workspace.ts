@@ -6,7 +6,7 @@ import { Preparation } from '../picker';
 import { appendBlob } from './append-blob';
 import { freeDiskBytes } from './free-space';
 import { LAUNCH_SWEEP } from './launch-sweep';
-import { copy, describe, kept, remove, writeWhole } from './native-files';
+import { copy, describe, kept, list, move, remove, writeWhole } from './native-files';
 import { NativeFile, NativeReader, Reading } from './native-reader';
 
 /** Keeps sources and outputs as files of the phone, since the system may evict the web view's own storage. */
@@ -70,14 +70,26 @@ export class PhoneWorkspace extends Workspace {
     await writeWhole(kept(uri), (part) => appendBlob(file, part, () => signal?.throwIfAborted()));
   }
 
+  override async move(from: string, to: string): Promise<void> {
+    await Promise.all([this.close(from), move(kept(from), kept(to))]);
+  }
+
+  override async list(folder: string): Promise<string[]> {
+    return (await list(kept(folder))).map(({ name }) => name);
+  }
+
   override async remove(uri: string): Promise<void> {
-    const reading = await this.readings.get(uri)?.catch(() => undefined);
-    this.readings.delete(uri);
-    await Promise.all([reading?.release(), remove(kept(uri))]);
+    await Promise.all([this.close(uri), remove(kept(uri))]);
   }
 
   /** Jobs write to the web view's storage first, so its quota counts too. */
-  override async freeBytes(): Promise<number> {
+  protected override async freeBytes(): Promise<number> {
     return Math.min(...(await Promise.all([freeDiskBytes(), super.freeBytes()])));
+  }
+
+  private async close(uri: string): Promise<void> {
+    const reading = await this.readings.get(uri)?.catch(() => undefined);
+    this.readings.delete(uri);
+    await reading?.release();
   }
 }

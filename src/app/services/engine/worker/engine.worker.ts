@@ -8,7 +8,9 @@ import { transferFailures } from '../failure-transfer';
 import { adoptCore, compiledCore } from './ffmpeg/compiled-core';
 import { startSpares, windDown } from './ffmpeg/instances';
 import { frameTimes, previewPictures } from './preview/preview-pictures';
-import { probe } from './probe/probe';
+import { mendClock } from './probe/broken-clock';
+import { probeHead } from './probe/ffprobe';
+import { probe, probePicked } from './probe/probe';
 import { runPlan } from './run-plan';
 import { coverPicture } from './sound/cover-picture';
 import { decodeSound } from './sound/decode-sound';
@@ -40,7 +42,13 @@ const api: EngineApi = {
     await startSpares();
     return compiledCore();
   },
-  probe,
+  probe: probePicked,
+
+  async mendClock(bytes, path) {
+    const file = await mendClock(bytes, await probeHead(bytes), path);
+    await settleFile(path);
+    return probe(file);
+  },
   async run(plan, sources, path, onProgress) {
     let [reportedAt, most] = [0, 0];
     const file = await runPlan(plan, sources, path, (done) => {

@@ -8,12 +8,19 @@ export const seconds = (us: number): string => toSeconds(us).toFixed(6);
  * Opens a source so that ffmpeg's time zero is the app's time `fromUs`, seeking there if need be.
  * Left alone, ffmpeg takes as zero the start of any stream or, in TS and MPG, of the streams in use.
  */
-export function sourceArgs(media: MediaInfo, fromUs = 0, position = 0): string[] {
-  const leadUs = media.originUs - media.containerStartUs;
-  // An offset of exactly zero would count as none.
-  const zero = fromUs > 0 ? ['-ss', seconds(leadUs + fromUs)] : ['-itsoffset', seconds(-leadUs || 1)];
-  return [...zero, '-i', inputPath(position)];
+export function sourceArgs(media: MediaInfo, fromUs = 0): string[] {
+  return [...(fromUs > 0 ? seekArgs(media, fromUs) : zeroArgs(media, 0)), '-i', inputPath(0)];
 }
+
+const ffmpegTimeUs = (media: MediaInfo, us: number) => media.originUs - media.containerStartUs + us;
+
+export const seekArgs = (media: MediaInfo, us: number): string[] => ['-ss', seconds(ffmpegTimeUs(media, us))];
+
+/** Makes `us` the zero without seeking. An offset of exactly zero would count as none. */
+export const zeroArgs = (media: MediaInfo, us: number): string[] => [
+  '-itsoffset',
+  seconds(-ffmpegTimeUs(media, us) || 1),
+];
 
 /** Nothing of the source's metadata is carried over but its date: it can hold a place or a device's identity. */
 export function metadataArgs(recordedAt: string | null): string[] {

@@ -2,7 +2,7 @@ import { bySourceId } from '../../../../shared/planning/plan';
 import { PictureCopy, VideoPlan } from '../../../../shared/planning/video-plan';
 import { valueOf } from '../../../../shared/time/rational';
 import { ByteSource } from '../../../files/byte-source';
-import { metadataArgs, seconds } from '../ffmpeg/arguments';
+import { metadataArgs, zeroArgs } from '../ffmpeg/arguments';
 import { inputPath } from '../ffmpeg/protocol';
 import { ffmpegToFile } from '../ffmpeg/run-ffmpeg';
 import { Job } from '../job';
@@ -30,9 +30,8 @@ export function muxWithFfmpeg(
   };
   const fromSource = (sourceId: string, index: number) => {
     const { bytes, media } = bySourceId(job.sources, sourceId);
-    // An offset of exactly zero would count as none.
-    const offsetUs = media.containerStartUs - media.originUs - plan.zeroUs || 1;
-    return `${open(bytes, ['-fflags', '+genpts', '-itsoffset', seconds(offsetUs)])}:${index}`;
+
+    return `${open(bytes, ['-fflags', '+genpts', ...zeroArgs(media, plan.zeroUs)])}:${index}`;
   };
   const map = (track: MuxTrack, stream: string) =>
     'file' in track

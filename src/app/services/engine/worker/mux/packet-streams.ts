@@ -1,4 +1,5 @@
 import { EncodedPacket, EncodedPacketSink, InputTrack } from 'mediabunny';
+import { AAC_FRAME_SAMPLES } from '../../../../shared/formats/audio-codecs';
 import { VideoTrack } from '../../../../shared/model/media-info';
 import { frameUs, ROUNDING_US } from '../../../../shared/time/sampling';
 import { toSeconds } from '../../../../shared/time/time-range';
@@ -12,7 +13,6 @@ export interface OpenPart {
 }
 
 const ROUNDING = toSeconds(ROUNDING_US);
-const AAC_FRAME = 1024;
 const MOST_REORDERED = 16;
 
 /** The packets of parts of a picture, one part after another. `video` is given to undo a container's rounding of its times. */
@@ -78,5 +78,5 @@ export async function* soundPackets(parts: AsyncIterable<OpenPart>, sampleRate: 
 /** HE-AAC's frames are twice as long, and only the packets' times say for sure which kind a track is. */
 async function aacFrameSeconds(track: InputTrack, sampleRate: number): Promise<number> {
   const { averagePacketRate } = await track.computePacketStats(16);
-  return ((sampleRate / averagePacketRate > 1.5 * AAC_FRAME ? 2 : 1) * AAC_FRAME) / sampleRate;
+  return ((sampleRate / averagePacketRate > 1.5 * AAC_FRAME_SAMPLES ? 2 : 1) * AAC_FRAME_SAMPLES) / sampleRate;
 }

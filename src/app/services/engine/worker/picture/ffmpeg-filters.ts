@@ -5,7 +5,7 @@ import { hasAlpha, isHdr, isYuv, matrixOf } from '../../../../shared/planning/co
 import { ascending, isEven, ROUNDING_US, Sampling } from '../../../../shared/time/sampling';
 import { SECOND_US } from '../../../../shared/time/time-range';
 import { Source } from '../../engine-api';
-import { seconds } from '../ffmpeg/arguments';
+import { seconds, seekArgs } from '../ffmpeg/arguments';
 import { inputPath } from '../ffmpeg/protocol';
 import { seekTimeFor } from './seeking';
 
@@ -24,8 +24,8 @@ export async function samplingArgs(
 ): Promise<{ input: string[]; filters: string[] }> {
   const fromUs = isEven(sampling) ? ascending(sampling).firstUs : sampling.startUs;
   const seekUs = await seekTimeFor(fromUs, source, video);
-  const { originUs, containerStartUs } = source.media;
-  const seek = seekUs > 0 ? ['-noaccurate_seek', '-ss', seconds(originUs - containerStartUs + seekUs)] : [];
+  const { originUs } = source.media;
+  const seek = seekUs > 0 ? ['-noaccurate_seek', ...seekArgs(source.media, seekUs)] : [];
   // The file's own timestamps are kept: ffmpeg would shift them by a whole number of ticks, which in AVI are frames.
   const input = [
     '-copyts',

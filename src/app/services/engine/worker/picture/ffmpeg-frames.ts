@@ -1,4 +1,4 @@
-import { pixelsOf } from '../../../../shared/geometry/rect';
+import { pixelsOf, planeBytes } from '../../../../shared/geometry/rect';
 import { PicturePiece } from '../../../../shared/planning/video-plan';
 import { Source } from '../../engine-api';
 import { ffmpegChunks, FfmpegRun } from '../ffmpeg/run-ffmpeg';
@@ -26,7 +26,7 @@ export async function* ffmpegFrames(
 ): AsyncGenerator<Uint8Array<ArrayBuffer>> {
   const { input, filters } = await samplingArgs(source, video, sampling);
   const shaping = shapingFilters(video, geometry, target, haste > 0 ? 'fast_bilinear' : 'bicubic');
-  const chunkBytes = pixelsOf(geometry.output) * (target === 'rgba' ? 4 : 1.5);
+  const chunkBytes = target === 'rgba' ? 4 * pixelsOf(geometry.output) : planeBytes(geometry.output);
   const args = [
     ...(HASTE_LEVELS[haste] ?? []),
     ...input,

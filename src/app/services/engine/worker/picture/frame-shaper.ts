@@ -1,11 +1,11 @@
 import { drawPicture } from '../../../../shared/geometry/draw-picture';
 import { Geometry } from '../../../../shared/geometry/geometry';
 import { isUpright } from '../../../../shared/geometry/orientation';
-import { orientSize, Rect, sameSize, Size } from '../../../../shared/geometry/rect';
+import { orientSize, planeBytes, Rect, sameSize, Size } from '../../../../shared/geometry/rect';
 import { Colour, VideoTrack } from '../../../../shared/model/media-info';
 import { sharesColour } from '../../../../shared/planning/colour';
 import { freeBytes } from '../../../files/worker/free-bytes';
-import { fillBlack, orientInto, planeBytes, Planes, planeViews, rgbaToPlanes } from './planes';
+import { fillBlack, orientInto, Planes, planeViews, rgbaToPlanes } from './planes';
 
 const even = (value: number) => 2 * Math.round(value / 2);
 

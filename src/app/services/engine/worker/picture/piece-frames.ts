@@ -1,3 +1,4 @@
+import { planeBytes } from '../../../../shared/geometry/rect';
 import { bySourceId } from '../../../../shared/planning/plan';
 import { REVERSE_BYTES } from '../../../../shared/planning/plan-picture-encoding';
 import { PictureEncoding, PicturePiece } from '../../../../shared/planning/video-plan';
@@ -10,7 +11,7 @@ import { colorSpaceOf } from './color-space';
 import { deviceFrames } from './device-frames';
 import { ffmpegFrames } from './ffmpeg-frames';
 import { FrameShaper } from './frame-shaper';
-import { planeBytes, Planes } from './planes';
+import { Planes } from './planes';
 
 /** A piece's frames as planes, in the order of the output. Each is good until the next is asked for. */
 export async function* piecePlanes(

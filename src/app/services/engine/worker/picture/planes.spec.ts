@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { orientRect, orientSize } from '../../../../shared/geometry/rect';
-import { orientInto, planeBytes, planeViews, rgbaToPlanes } from './planes';
+import { orientRect, orientSize, planeBytes } from '../../../../shared/geometry/rect';
+import { orientInto, planeViews, rgbaToPlanes } from './planes';
 
 const even = fc.integer({ min: 1, max: 20 }).map((n) => 2 * n);
 const orientation = fc.record({ rotation: fc.constantFrom(0, 90, 180, 270), mirrored: fc.boolean() });

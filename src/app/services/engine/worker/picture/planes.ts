@@ -15,8 +15,6 @@ export interface PlaneView {
   readonly step: number;
 }
 
-export const planeBytes = (size: Size): number => pixelsOf(size) * 1.5;
-
 export function planeViews(size: Size, format: 'I420' | 'NV12' = 'I420'): PlaneView[] {
   const luma = { offset: 0, stride: size.width, step: 1 };
   const pixels = pixelsOf(size);

@@ -1,6 +1,6 @@
 import { toMicroseconds } from '../../../../shared/time/time-range';
 import { ByteSource } from '../../../files/byte-source';
-import { inputPath } from '../ffmpeg/protocol';
+import { FfmpegInput, inputPath } from '../ffmpeg/protocol';
 import { ffmpegChunks, ffmpegToBytes, FfmpegRun } from '../ffmpeg/run-ffmpeg';
 
 export interface ProbedStream {
@@ -64,7 +64,7 @@ export function timeUs(text: string | undefined): number | null {
 
 export const packetTimeUs = (packet: ProbedPacket): number | null => timeUs(packet.pts_time) ?? timeUs(packet.dts_time);
 
-const ffprobe = (source: ByteSource, args: string[]): FfmpegRun => ({
+const ffprobe = (source: FfmpegInput, args: string[]): FfmpegRun => ({
   tool: 'ffprobe',
   inputs: [source],
   args: ['-protocol_whitelist', 'file', ...args, inputPath(0)],
@@ -91,7 +91,7 @@ export async function streamsThatDecode(source: ByteSource): Promise<Set<number>
 }
 
 /** The packets of an interval in ffprobe's notation, however many there are. */
-export async function* probePackets(source: ByteSource, interval: string): AsyncGenerator<ProbedPacket[]> {
+export async function* probePackets(source: FfmpegInput, interval: string): AsyncGenerator<ProbedPacket[]> {
   const entries = 'packet=stream_index,pts_time,dts_time,duration_time,size,flags';
   const args = ['-v', 'quiet', '-of', 'csv', '-show_entries', entries, '-read_intervals', interval];
   let rest = '';

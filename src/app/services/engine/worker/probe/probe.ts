@@ -3,6 +3,7 @@ import { LIMITS } from '../../../../shared/model/limits';
 import { MediaInfo, Track } from '../../../../shared/model/media-info';
 import { SECOND_US, toSeconds } from '../../../../shared/time/time-range';
 import { ByteSource } from '../../../files/byte-source';
+import { hasBrokenClock } from './broken-clock';
 import { containerName } from './container-name';
 import { describeAudio, describeVideo, languageOf, tagOf } from './describe-streams';
 import { ProbedHead, ProbedStream, probeHead, streamsThatDecode, timeUs } from './ffprobe';
@@ -28,9 +29,23 @@ const unreadable = (cause: 'empty' | 'not-media' | 'damaged' | 'encrypted') =>
   new FailureError({ code: 'unreadable', cause });
 
 /** What a file holds, going by its content. Throws a `FailureError` for one that can't be used. */
-export async function probe(source: ByteSource): Promise<MediaInfo> {
+export const probe = async (source: ByteSource): Promise<MediaInfo> => describe(source, await lookAt(source));
+
+/** As `probe`, for a file from elsewhere. Null for one whose clock has to be mended first. */
+export async function probePicked(source: ByteSource): Promise<MediaInfo | null> {
+  const seen = await lookAt(source);
+  return (await hasBrokenClock(source, seen[0])) ? null : describe(source, seen);
+}
+
+function lookAt(source: ByteSource) {
   if (source.size === 0) throw unreadable('empty');
-  const [head, tail, packetTracks] = await Promise.all([probeHead(source), scanTail(source), listPacketTracks(source)]);
+  return Promise.all([probeHead(source), scanTail(source), listPacketTracks(source)]);
+}
+
+async function describe(
+  source: ByteSource,
+  [head, tail, packetTracks]: Awaited<ReturnType<typeof lookAt>>,
+): Promise<MediaInfo> {
   const [demuxer] = head.format?.format_name.split(',') ?? [];
   if (!head.format || !demuxer || NOT_MEDIA.test(demuxer)) {
     throw unreadable(

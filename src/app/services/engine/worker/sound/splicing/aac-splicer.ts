@@ -1,3 +1,4 @@
+import { AAC_FRAME_SAMPLES } from '../../../../../shared/formats/audio-codecs';
 import { Frame, placeEvenly, readBits, Splicer } from './splicer';
 
 const SINGLE_CHANNEL = 0;
@@ -13,10 +14,10 @@ function windowOf(frame: Frame | undefined): number | null {
 
 /** AAC frames stand alone, but each overlaps the next, so both encoders must have ended on the same window. */
 export const aacSplicer: Splicer = {
-  gridSamples: 1024,
+  gridSamples: AAC_FRAME_SAMPLES,
   // The encoder's rate control takes five seconds to settle, and until then stereo sound is 2 to 3 dB noisier.
   overlapSteps: 240,
-  place: placeEvenly(1024, 1024),
+  place: placeEvenly(AAC_FRAME_SAMPLES, AAC_FRAME_SAMPLES),
   join({ earlier, earlierIndex, later, laterIndex }) {
     const window = windowOf(earlier[earlierIndex - 1]);
     return window !== null && window === windowOf(later[laterIndex - 1]);
