@@ -146,6 +146,12 @@ Object.entries(FAULTS).forEach(([faultName, fault], faultIndex) => {
         if (state.happened) round++;
         else steps = Math.max(1, at - 1);
 
+        // An app that lives on has cleaned up already.
+        if (faultName !== 'a killed page') {
+          await expect.poll(() => app.storedFiles('scratch')).toEqual([]);
+          const listed = (await app.storedRecords('output')).map(({ uri }) => uri);
+          expect((await app.storedFiles('outputs')).sort()).toEqual(listed.sort());
+        }
         await app.restart();
         await expectTidy(app);
         await expectNothingLost(app, before, promised, target, testInfo.outputPath('output'));

@@ -1,7 +1,9 @@
-import { bytesFixture, fixture, from, H264, sound, tone } from '../support/fixtures.ts';
+import { BEEPS, bytesFixture, fixture, from, H264, sound, tone } from '../support/fixtures.ts';
+import { expectBeeps } from '../support/judge-audio.ts';
 import { beepsIn, expectPlayable } from '../support/judge-video.ts';
 import { listen, peak, RATE, secondsOf } from '../support/listen.ts';
 import { marked, markedClip, numbersIn, range, shownMarks, sizeOf, UPRIGHT, watch } from '../support/marks.ts';
+import { decodingErrors } from '../support/native.ts';
 import { expect, ROUTES, test } from '../support/test.ts';
 
 const numbered = (name, seconds, first, codecs) => markedClip(name, seconds, codecs, { first });
@@ -148,3 +150,15 @@ test('progress rises to the end and never goes back, through trim, speed and mer
     expect((await app.storedRecords('job')).every(({ progress }) => progress === 1)).toBe(true);
   }
 });
+
+for (const channels of [1, 2]) {
+  test(`clips whose sound ends early are joined by copying, with silence between (${channels} ch)`, async ({ app }) => {
+    const clip = fixture('short-sound.mp4', marked(2), sound(1.7, Array(channels).fill(BEEPS)), `${H264} -c:a aac`);
+    await app.open('merge', [clip, clip, clip]);
+    await app.tap('start', 'quality-original');
+    await expect(app.get('summary')).toContainText('Copied without quality loss');
+    const output = await app.export();
+    expect(decodingErrors(output)).toBe('');
+    expectBeeps(output, [0.5, 1.5, 2.5, 3.5, 4.5, 5.5]);
+  });
+}

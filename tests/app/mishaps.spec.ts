@@ -35,7 +35,7 @@ test('the watchdog ends a stalled job, which can then be retried', async ({ app 
   }).toPass();
   expect(await app.storedFiles('scratch')).toEqual([]);
   await app.tap('retry');
-  await app.finished();
+  await app.get('result').waitFor();
   expectBeeps(await app.save(), [0.5, 1.5]);
 });
 
@@ -56,7 +56,7 @@ test("a second tab leaves the first one's job alone, waits its turn, and can can
   await expect(app.get('status')).toHaveText('Cancelled');
   await expect(other.get('tally')).toHaveText('1 of 2 done, 1 cancelled');
   await app.tap('retry');
-  await app.finished();
+  await app.get('result').waitFor();
   await app.tap('done', 'tab-exports');
   await expect(app.get('export')).toHaveCount(2);
 });
@@ -69,7 +69,7 @@ test('when the tab that runs a job is closed, another offers to retry it', async
   await expect(other.get('job-strip')).toContainText('Export interrupted — retry');
   await expect.poll(() => other.storedFiles('scratch')).toEqual([]);
   await other.tap('job-strip', 'retry');
-  await other.finished();
+  await other.get('result').waitFor();
   expectBeeps(await other.save(), [0.5, 1.5]);
 });
 

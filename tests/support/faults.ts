@@ -2,6 +2,7 @@
 
 /** Runs in the page, before the app. It stops at a dialog, so that the test can act at that very moment. */
 function countSteps() {
+  if (location.protocol === 'about:') return;
   const faults = (window.faults = { steps: 0, at: Infinity, failingWrites: 0 });
   const step = () => {
     if (++faults.steps !== faults.at) return;

@@ -15,7 +15,7 @@
         ></app-notice
       >
     }
-    <div class="window" aria-live="polite">
+    <div class="window" aria-live="polite" role="group" tabindex="0">
       @if (prepared() !== null) {
         <ion-spinner name="lines-sharp" aria-hidden="true" />
         <h2>Preparing…</h2>

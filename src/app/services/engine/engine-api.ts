@@ -10,10 +10,13 @@ export interface Source {
 
 export type SourcesById = Readonly<Record<string, Source>>;
 
+/** Only key frames are decoded. */
+export const MOST_HASTE = 3;
+
 export interface PictureRequest extends Pick<PicturePiece, 'sourceId' | 'video' | 'decoder' | 'sampling'> {
   readonly source: Source;
   readonly longSide: number;
-  /** From 0 to 3: how much ffmpeg.wasm may skip in order to keep up. */
+  /** From 0 to `MOST_HASTE`: how much ffmpeg.wasm may skip in order to keep up. */
   readonly haste: number;
 }
 

@@ -11,6 +11,8 @@ import { WorkerLink } from './worker-link';
 const MOST_CORES = 6;
 /** Chromium often never frees a worker that is ended while its own workers are ending, which adds up in a batch. */
 const WIND_DOWN_MS = 500;
+/** By then the previews of the screen before have stopped, and a short job is over. */
+const VIEWER_KEPT_MS = 1000;
 
 /**
  * The one door to the media engines. Probes and previews share a worker. Each job gets its own, so that stopping it,
@@ -20,6 +22,8 @@ const WIND_DOWN_MS = 500;
 export class Engine {
   private shared: WorkerLink<EngineApi> | null = null;
   private spare: WorkerLink<EngineApi> | null = null;
+  private core: WebAssembly.Module | undefined;
+  private readonly openFeeds = new Set<unknown>();
 
   /** Loads the engines ahead of need. */
   warmUp(): void {
@@ -54,6 +58,7 @@ export class Engine {
     this.spare = null;
     const stop = () => worker.end(signal.reason as Error);
     signal.addEventListener('abort', stop);
+    const freeing = setTimeout(() => this.freeViewer(), VIEWER_KEPT_MS);
     try {
       await this.loadCore(worker);
       const media = await worker.call((api) => api.run(plan, sources, path, proxy(onProgress)));
@@ -63,6 +68,7 @@ export class Engine {
       worker.end();
       throw error;
     } finally {
+      clearTimeout(freeing);
       signal.removeEventListener('abort', stop);
       this.warmUp();
     }
@@ -94,20 +100,28 @@ export class Engine {
   }
 
   private get viewer(): WorkerLink<EngineApi> {
-    if (!this.shared || this.shared.ended) this.shared = new WorkerLink('engine');
-    return this.shared;
+    if (this.shared && !this.shared.ended) return this.shared;
+    const worker = (this.shared = new WorkerLink<EngineApi>('engine'));
+    if (this.core) worker.call((api) => api.load(this.core)).catch(() => undefined); // Its next call fails too.
+    return worker;
+  }
+
+  /** An idle worker keeps some 100 MB of its last previews, which a job can use. */
+  private freeViewer(): void {
+    if (this.openFeeds.size === 0 && this.shared?.idle) this.shared.end();
   }
 
   private loadCore(worker: WorkerLink<EngineApi>): Promise<unknown> {
-    return worker.call(async (api) => api.load(await this.viewer.call((viewer) => viewer.load())));
+    return worker.call(async (api) => api.load((this.core ??= await this.viewer.call((viewer) => viewer.load()))));
   }
 
   /** Ends quietly when `signal` is aborted. */
   private async *read<T>(open: (api: Remote<EngineApi>) => Promise<Feed<T>>, signal: AbortSignal): AsyncGenerator<T> {
     const worker = this.viewer;
     const feed = (await worker.call(open)) as Remote<Feed<T>>;
-    const close = () => void feed.close();
+    const close = () => this.openFeeds.delete(feed) && void feed.close();
     signal.addEventListener('abort', close);
+    this.openFeeds.add(feed);
     try {
       while (!signal.aborted) {
         const item = (await worker.call(() => feed.next())) as T | null;

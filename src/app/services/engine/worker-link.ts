@@ -22,6 +22,10 @@ export class WorkerLink<Api> {
     return this.endedBy !== null;
   }
 
+  get idle(): boolean {
+    return this.waiting.size === 0;
+  }
+
   call<T>(use: (remote: Remote<Api>) => Promise<T>): Promise<T> {
     return new Promise<T>((resolve, reject) => {
       if (this.endedBy) return reject(this.endedBy);

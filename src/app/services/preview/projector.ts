@@ -5,7 +5,7 @@ import { bySourceId } from '../../shared/planning/plan';
 import { sampleSpan } from '../../shared/time/sampling';
 import { SECOND_US } from '../../shared/time/time-range';
 import { Span, spansFrom } from '../../shared/time/timeline';
-import { SourcesById } from '../engine/engine-api';
+import { MOST_HASTE, SourcesById } from '../engine/engine-api';
 import { PictureFeed } from './picture-feed';
 
 export interface Projection {
@@ -22,7 +22,6 @@ const BUFFERED = { forward: 6, reverse: 90 };
 /** When the picture is this late, decoding starts again further on, and more hastily. */
 const LATE_US = 0.4 * SECOND_US;
 const LEAP_US = 0.5 * SECOND_US;
-const MOST_HASTE = 3;
 const SMALL_PIXELS = 720 * 576;
 
 /** Shows the frames of spans in time with a clock. Resolves `ready` with the first, so that the clock can start. */

@@ -8,7 +8,7 @@ import { OutputFile } from '../../shared/model/records';
 import { videoOf } from '../../shared/planning/picture-pieces';
 import { frameUs, split } from '../../shared/time/sampling';
 import { lengthUs, SECOND_US, TimeRange } from '../../shared/time/time-range';
-import { Source } from '../engine/engine-api';
+import { MOST_HASTE, Source } from '../engine/engine-api';
 import { Outputs } from '../export/outputs';
 import { Library } from '../library/library';
 import { PictureFeed } from './picture-feed';
@@ -16,6 +16,8 @@ import { PictureFeed } from './picture-feed';
 const LONG_SIDE = 192;
 /** Further apart than this, seeking to each frame is quicker than decoding up to it. */
 const SEEK_BEYOND_US = 4 * SECOND_US;
+/** Further apart than this, the key frame before is as good as the frame itself. */
+const KEY_FRAMES_BEYOND_US = 30 * SECOND_US;
 /** Videos often open on black. */
 const POSTER_AT_US = SECOND_US / 2;
 
@@ -44,8 +46,9 @@ export class Thumbnails {
     const context = Object.assign(document.createElement('canvas'), shrinkTo(geometry.output, LONG_SIDE)).getContext(
       '2d',
     );
+    const haste = stepUs > KEY_FRAMES_BEYOND_US ? MOST_HASTE : 1;
     for (const run of split(all, stepUs > SEEK_BEYOND_US ? 1 : count)) {
-      const order = { sourceId, source, sampling: single(run), longSide: LONG_SIDE * (edits.crop ? 3 : 1), haste: 1 };
+      const order = { sourceId, source, sampling: single(run), longSide: LONG_SIDE * (edits.crop ? 3 : 1), haste };
       for await (const picture of this.feed.open(order, signal)) {
         if (context) drawPicture(context, picture, picture, geometry);
         picture.close();

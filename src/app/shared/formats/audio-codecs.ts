@@ -8,6 +8,11 @@ export type AudioCodec =
 export const LOSSY_SAMPLE_RATES = [44_100, 48_000] as const;
 
 export const AAC_FRAME_SAMPLES = 1024;
+/** The codec string of plain AAC. */
+export const AAC_LC = 'mp4a.40.2';
+/** Whether a gap in such a track can be filled without encoding. */
+export const hasSilentFrame = (codecString: string, channels: number): boolean =>
+  codecString === AAC_LC && channels <= 2;
 
 export const AUDIO_CODECS: Record<AudioCodecId, AudioCodec> = {
   mp3: { lossless: false, maxKbps: () => 320 },

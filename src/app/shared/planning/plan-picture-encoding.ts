@@ -4,7 +4,7 @@ import { FULL_HD_PIXELS, pixelsOf, planeBytes, Size } from '../geometry/rect';
 import { clamp } from '../model/clamp';
 import { keepsTiming } from '../model/composition';
 import { Rational, valueOf } from '../time/rational';
-import { isEven } from '../time/sampling';
+import { isReversed } from '../time/sampling';
 import { intersect, lengthUs, SECOND_US, toSeconds } from '../time/time-range';
 import { durationOf, Span, Timeline } from '../time/timeline';
 import { outputColour } from './colour';
@@ -31,8 +31,10 @@ const MPEG2_RATES = [
   rate(60_000, 1001),
   rate(60),
 ];
-/** Frames that a run of reversed pictures may hold at once, over all lanes. */
-export const REVERSE_BYTES = 130e6;
+/** The frames that ffmpeg.wasm may hold at once, over all lanes. */
+const HELD_BYTES = 65e6;
+/** The frames that one lane keeps on disk while it reverses them. */
+export const REVERSE_DISK_BYTES = 300e6;
 /** Each piece is held in memory until those before it are written. */
 const MOST_PIECE_BYTES = 16e6;
 const SHORTEST_PIECE_S = 1.5;
@@ -113,10 +115,9 @@ export function planPictureEncoding(timeline: Timeline, wish: PictureWish, devic
   const perPiece = Math.ceil(Math.max(fps * SHORTEST_PIECE_S, frames / (lanes * Math.ceil(frames / lanes / longest))));
   const pieces = whole.flatMap((piece) => {
     // ffmpeg.wasm holds all the frames of a piece that it reverses, or that it is given decoded.
-    const held =
-      !deviceEncodes && (piece.decoder === 'device' || (isEven(piece.sampling) && piece.sampling.stepUs < 0));
-    const frameBytes = planeBytes(piece.decoder === 'device' ? piece.video : size);
-    return splitPiece(piece, Math.min(perPiece, held ? REVERSE_BYTES / 2 / lanes / frameBytes : Infinity), fps);
+    const held = !deviceEncodes && (piece.decoder === 'device' || isReversed(piece.sampling));
+    const frameBytes = planeBytes(decodedSize(piece));
+    return splitPiece(piece, Math.min(perPiece, held ? HELD_BYTES / lanes / frameBytes : Infinity), fps);
   });
 
   const colour = outputColour([videoOf(first), ...rest.map(videoOf)], size);
@@ -146,4 +147,16 @@ export function lanesFor(pieces: readonly PicturePiece[], allOnDevice: boolean, 
   const pixels = Math.max(...pieces.map((piece) => pixelsOf(piece.video)));
   const fitting = Math.floor((4.2 * FULL_HD_PIXELS) / pixels);
   return clamp(allOnDevice ? Math.min(2, fitting) : Math.max(2, fitting), 1, cores);
+}
+
+/** The device's frames are scaled only by the encoder. */
+export const decodedSize = ({ decoder, geometry }: PicturePiece): Size =>
+  decoder === 'device' ? geometry.crop : geometry.output;
+
+/** The most disk that frames take while they wait to be reversed. */
+export function reversalBytes({ pieces, lanes }: PictureEncoding): number {
+  const [most = 0] = pieces
+    .map((piece) => (isReversed(piece.sampling) ? piece.sampling.count * planeBytes(decodedSize(piece)) : 0))
+    .sort((a, b) => b - a);
+  return Math.min(most, REVERSE_DISK_BYTES) * Math.min(lanes, pieces.length);
 }

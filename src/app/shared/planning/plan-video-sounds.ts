@@ -1,3 +1,4 @@
+import { hasSilentFrame } from '../formats/audio-codecs';
 import { codecName } from '../formats/codec-names';
 import { Container } from '../formats/containers';
 import { keepsTiming } from '../model/composition';
@@ -21,7 +22,7 @@ export interface SoundWish {
 
 /** Matroska can't hold these, or its players don't expect them. */
 const NEVER_COPIED = /^(pcm_dvd|pcm_bluray|aac_latm|amr_|adpcm_|nellymoser|qcelp)/;
-/** A track must cover its clip this closely to be joined by copying, or the sound would slip against the picture. */
+/** A track that can't be filled up with silent frames must cover its clip this closely to be joined by copying. */
 const JOIN_SLACK_US = 12_000;
 const SILENCE_KBPS = 64;
 
@@ -77,8 +78,8 @@ function copied(
     track.codec === 'aac' &&
     track.setupHash !== null &&
     track.setupHash === first.setupHash &&
-    track.startUs <= span.source.startUs + JOIN_SLACK_US &&
-    track.endUs >= span.source.endUs - JOIN_SLACK_US;
+    (hasSilentFrame(track.packets.codecString, track.channels) ||
+      (track.startUs <= span.source.startUs + JOIN_SLACK_US && track.endUs >= span.source.endUs - JOIN_SLACK_US));
   const [part, ...rest] = timeline.flatMap((span, index) => {
     const track = tracks[index];
     const copies =

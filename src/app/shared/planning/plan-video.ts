@@ -12,7 +12,7 @@ import { isHdr } from './colour';
 import { framingOf, shownFps, videoOf } from './picture-pieces';
 import { Capabilities, Expected } from './plan';
 import { planPictureCopy } from './plan-picture-copy';
-import { planPictureEncoding } from './plan-picture-encoding';
+import { planPictureEncoding, reversalBytes } from './plan-picture-encoding';
 import { encodedCodec, encodedSoundBytes } from './plan-sound';
 import { planSubtitles } from './plan-subtitles';
 import { planVideoSounds } from './plan-video-sounds';
@@ -22,6 +22,8 @@ import { CopyPart, SoundTrackPlan, VideoPlan } from './video-plan';
 
 const CAPPED_FPS = 30;
 const SOUND_SLACK_US = 300_000;
+/** A short sound is mostly start-up time, which the picture can hide. A long one would add to the picture's memory. */
+const LONGEST_BESIDE_US = 30 * SECOND_US;
 
 /** The chosen quality if it fits the size limit, else the best that does. */
 export function planVideo(
@@ -83,7 +85,9 @@ function planWithin(
   // Sound that is joined by copying has a faint seam, which is worth it only if the picture is copied too.
   const copyUpToKbps = timeline.length > 1 && picture.action === 'encode' ? -1 : original ? Infinity : kbps;
   const soundWish = { container, kbps, allTracks: asRecorded && !budget, copyUpToKbps };
-  const { sounds, notes } = planVideoSounds(timeline, soundWish, device);
+  const soundsBeside = picture.action === 'encode' && durationOf(timeline) <= LONGEST_BESIDE_US;
+  const soundDevice = soundsBeside ? { ...device, cores: 1 } : device;
+  const { sounds, notes } = planVideoSounds(timeline, soundWish, soundDevice);
   const subtitles = asRecorded && device.streamCopy ? planSubtitles(first, container) : [];
 
   const lostSubtitles = timeline.reduce((sum, span) => sum + span.media.subtitles.length, 0) - subtitles.length;
@@ -102,18 +106,20 @@ function planWithin(
   const expected = expectedOf(timeline, picture, sounds, container);
   const staged = picture.action === 'encode' || (!byPackets && timeline.length > 1);
   const stagedSound = sounds.reduce((sum, sound) => sum + (sound.action === 'encode' ? stagedBytes(sound) : 0), 0);
+  const reversed = picture.action === 'encode' ? reversalBytes(picture) : 0;
   return {
     kind: 'video',
     fileType: container,
     muxer: byPackets ? 'packets' : 'ffmpeg',
     picture,
     sounds,
+    soundsBeside,
     subtitles,
     zeroUs: first.source.startUs,
     recordedAt: first.media.recordedAt,
     maxBytes: output.maxBytes,
     expected,
-    peakBytes: Math.round(expected.sizeBytes * (staged ? 2.1 : 1) + stagedSound),
+    peakBytes: Math.round(expected.sizeBytes * (staged ? 2.1 : 1) + stagedSound + reversed),
     notes,
   };
 }

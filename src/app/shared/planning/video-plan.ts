@@ -74,6 +74,8 @@ export interface VideoPlan extends PlanSummary {
   readonly picture: PictureCopy | PictureEncoding;
   /** The default track comes first. */
   readonly sounds: readonly SoundTrackPlan[];
+  /** Whether they are made while the picture is, rather than before it. */
+  readonly soundsBeside: boolean;
   readonly subtitles: readonly SubtitlePlan[];
   /** The source time of the output's start, for subtitles. */
   readonly zeroUs: number;

@@ -14,6 +14,8 @@ export interface EvenSampling {
 export type Sampling = EvenSampling | TimeRange;
 
 export const isEven = (sampling: Sampling): sampling is EvenSampling => 'count' in sampling;
+export const isReversed = (sampling: Sampling): sampling is EvenSampling => isEven(sampling) && sampling.stepUs < 0;
+
 export const frameUs = (video: Pick<VideoTrack, 'frameRate'>): number => SECOND_US / valueOf(video.frameRate);
 
 /** Timestamps are rounded, in some containers to milliseconds. A frame counts as starting this much early. */

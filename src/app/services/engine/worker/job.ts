@@ -3,6 +3,8 @@ import { SourcesById } from '../engine-api';
 /** What every step of an export needs. */
 export interface Job {
   readonly sources: SourcesById;
+  /** Temporary files get this path, with an ending of their own. */
+  readonly scratchPath: string;
   /** How much of the step's output is done. */
   readonly onTime: (us: number) => void;
   /** Tells the watchdog that work goes on, though it has nothing to show yet. */

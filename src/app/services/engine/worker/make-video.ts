@@ -1,3 +1,4 @@
+import pMap from 'p-map';
 import { PictureEncoding, SoundTrackPlan, VideoPlan } from '../../../shared/planning/video-plan';
 import { isEven } from '../../../shared/time/sampling';
 import { seconds } from './ffmpeg/arguments';
@@ -33,10 +34,9 @@ export async function makeVideo(plan: VideoPlan, path: string, job: Job): Promis
       file: await muxPackets([{ from: track, orientation }], { path: stagePath, muxer: 'mp4', recordedAt: null }, part),
     };
   };
-  // One after another: each uses all cores, and its memory is free again before the next.
-  const sounds: MuxTrack[] = [];
-  for (const [index, sound] of plan.sounds.entries()) sounds.push(await prepare(sound, `sound${index}`));
-  const picture = await prepare(plan.picture, 'picture');
+  const preparing = pMap(plan.sounds, (sound, index) => prepare(sound, `sound${index}`), { concurrency: 1 });
+  if (!plan.soundsBeside) await preparing;
+  const [sounds, picture] = await Promise.all([preparing, prepare(plan.picture, 'picture')]);
 
   const muxing = newPart(WEIGHTS.mux / total);
   if (plan.muxer === 'ffmpeg') return muxWithFfmpeg(plan, picture, sounds, path, muxing);

@@ -15,6 +15,7 @@ export async function runPlan(
 ): Promise<File> {
   const job = {
     sources,
+    scratchPath: path,
     onTime: (us: number) => onProgress(us / plan.expected.durationUs),
     stillWorking: () => onProgress(0),
   };

@@ -10,27 +10,45 @@ export type ChunkWriter = (chunk: Chunk) => void;
 
 export interface DiskFile {
   readonly write: ChunkWriter;
-  flush(): void;
+  /** Fills the chunk's data. */
+  read(chunk: Chunk): void;
   close(): void;
 }
 
+export interface DiskOptions {
+  /** For a file that is to be kept. Flushing as it goes leaves little to wait for at the end. */
+  readonly lasting?: boolean;
+}
+
+const FLUSH_BYTES = 2 ** 25;
+
 /** A new, empty file. */
-export async function openDiskFile(path: string): Promise<DiskFile> {
+export async function openDiskFile(path: string, { lasting }: DiskOptions = {}): Promise<DiskFile> {
   const access = await (await fileHandleAt(path, { create: true })).createSyncAccessHandle();
   access.truncate(0);
+  let unflushed = 0;
   return {
     write({ data, position }) {
       // A full disk can show as a short write, with no error.
       if (access.write(data, { at: position }) !== data.length) throw new DOMException('', 'QuotaExceededError');
+      unflushed += data.length;
+      if (lasting && unflushed > FLUSH_BYTES) access.flush();
+      unflushed %= FLUSH_BYTES;
     },
-    flush: () => access.flush(),
+    read({ data, position }) {
+      if (access.read(data, { at: position }) !== data.length) throw new Error('A temporary file was cut short.');
+    },
     close: () => access.close(),
   };
 }
 
 /** Makes a new file from the chunks that `fill` writes, in any order. */
-export async function writeFile(path: string, fill: (write: ChunkWriter) => Promise<void>): Promise<File> {
-  const file = await openDiskFile(path);
+export async function writeFile(
+  path: string,
+  fill: (write: ChunkWriter) => Promise<void>,
+  options?: DiskOptions,
+): Promise<File> {
+  const file = await openDiskFile(path, options);
   try {
     await fill(file.write);
   } finally {

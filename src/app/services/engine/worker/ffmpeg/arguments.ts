@@ -27,3 +27,6 @@ export function metadataArgs(recordedAt: string | null): string[] {
   const date = recordedAt ? ['-metadata', `creation_time=${recordedAt}`] : [];
   return ['-map_metadata', '-1', '-map_chapters', '-1', ...date];
 }
+
+/** Opening a file otherwise decodes its first pictures, which takes longer than a short job's own work. */
+export const NO_PICTURES = ['-skip_frame:v', 'all'];

@@ -10,7 +10,7 @@ import { OutputSender } from './output-sender';
 import { FfmpegInput, inputPath, OUTPUT_PATH, RUN_FILE_SYSTEM, RUN_FOLDER, RunEvent, RunSetup } from './protocol';
 import { hasFired } from './signals';
 
-const LEASH_CHECK_MS = 400;
+const LEASH_CHECK_MS = 200;
 const REGULAR_FILE = 0o100666;
 
 /** The stock worker ignores the compiled core that we add to its load message. */

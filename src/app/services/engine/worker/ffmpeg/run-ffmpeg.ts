@@ -101,12 +101,16 @@ function start(ffmpeg: FFmpeg, run: FfmpegRun, setup: RunSetup): ReadableStream<
 }
 
 export const ffmpegToFile = (run: FfmpegRun, path: string): Promise<File> =>
-  writeFile(path, async (write) => {
-    for await (const chunk of ffmpegChunks(run)) {
-      write(chunk);
-      freeBytes(chunk.data);
-    }
-  });
+  writeFile(
+    path,
+    async (write) => {
+      for await (const chunk of ffmpegChunks(run)) {
+        write(chunk);
+        freeBytes(chunk.data);
+      }
+    },
+    { lasting: true },
+  );
 
 /** For small outputs only. */
 export async function ffmpegToBytes(run: FfmpegRun): Promise<Uint8Array<ArrayBuffer>> {

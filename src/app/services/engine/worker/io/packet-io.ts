@@ -8,8 +8,11 @@ import { PacketTarget } from './packet-target';
 /** Only formats with a sure signature: given all of them, Mediabunny can take an MPG for an MP3. */
 const FORMATS = [MP4, QTFF, MATROSKA, WEBM, MPEG_TS];
 
-export const openInput = (source: ByteSource): Input =>
-  new Input({ formats: FORMATS, source: new PacketSource(source) });
+/** A copy is as fast as its reads. A decoder is slower than any, and needs the memory. */
+const BLOCK_BYTES = { copying: 4 * 2 ** 20, decoding: 2 ** 20 };
+
+export const openInput = (source: ByteSource, use: keyof typeof BLOCK_BYTES = 'decoding'): Input =>
+  new Input({ formats: FORMATS, source: new PacketSource(source, BLOCK_BYTES[use]) });
 
 export async function findTrack(input: Input, track: Track): Promise<InputTrack> {
   const found = (await input.getTracks()).find(({ id }) => id === track.packets?.trackId);

@@ -22,9 +22,12 @@ export class PacketSource extends Source {
   private lastEnd = 0;
   private adjoiningReads = 0;
 
-  constructor(private readonly file: ByteSource) {
+  constructor(
+    private readonly file: ByteSource,
+    blockBytes: number,
+  ) {
     super();
-    this.reader = new ReadAhead(file);
+    this.reader = new ReadAhead(file, blockBytes);
   }
 
   _getFileSize(): number {

@@ -1,7 +1,6 @@
 import { ByteSource, readBytes, readBytesInto } from '../../../files/byte-source';
 import { freeBytes } from '../../../files/worker/free-bytes';
 
-const BLOCK_BYTES = 2 * 2 ** 20;
 const BLOCKS_AHEAD = 3;
 /** Enough for picture and sound to be read at two distant places. */
 const BLOCKS_KEPT = 2 * (BLOCKS_AHEAD + 2);
@@ -20,11 +19,14 @@ export class ReadAhead {
   private readonly blocks = new Map<number, Block>();
   private current = -1;
 
-  constructor(private readonly source: ByteSource) {}
+  constructor(
+    private readonly source: ByteSource,
+    private readonly blockBytes: number,
+  ) {}
 
   read(start: number, end: number): Uint8Array | Promise<Uint8Array> {
-    const first = Math.floor(start / BLOCK_BYTES);
-    const last = Math.floor((end - 1) / BLOCK_BYTES);
+    const first = Math.floor(start / this.blockBytes);
+    const last = Math.floor((end - 1) / this.blockBytes);
     // A lone look at a header isn't worth a whole block.
     const near = this.blocks.has(first) || this.blocks.has(first - 1) || first === this.current;
     if (!near || last - first > 1) {
@@ -36,11 +38,11 @@ export class ReadAhead {
     const [head, tail] = [this.blocks.get(first), this.blocks.get(last)];
     if (!head?.bytes || !tail?.bytes)
       return Promise.all([head?.loaded, tail?.loaded]).then(() => this.read(start, end));
-    const offset = start - first * BLOCK_BYTES;
+    const offset = start - first * this.blockBytes;
     if (first === last) return head.bytes.slice(offset, offset + end - start);
     const bytes = new Uint8Array(end - start);
     bytes.set(head.bytes.subarray(offset));
-    bytes.set(tail.bytes.subarray(0, end - last * BLOCK_BYTES), BLOCK_BYTES - offset);
+    bytes.set(tail.bytes.subarray(0, end - last * this.blockBytes), this.blockBytes - offset);
     return bytes;
   }
 
@@ -51,7 +53,7 @@ export class ReadAhead {
 
   private moveTo(first: number, last: number): void {
     const ahead = this.blocks.has(last - 1) ? BLOCKS_AHEAD : 0;
-    for (let index = first; index <= last + ahead && index * BLOCK_BYTES < this.source.size; index++) {
+    for (let index = first; index <= last + ahead && index * this.blockBytes < this.source.size; index++) {
       const block = this.blocks.get(index) ?? this.load(index);
       this.blocks.delete(index);
       this.blocks.set(index, block);
@@ -60,7 +62,11 @@ export class ReadAhead {
   }
 
   private load(index: number): Block {
-    const reading = readBytesInto(this.source, index * BLOCK_BYTES, this.takeOldest() ?? new ArrayBuffer(BLOCK_BYTES));
+    const reading = readBytesInto(
+      this.source,
+      index * this.blockBytes,
+      this.takeOldest() ?? new ArrayBuffer(this.blockBytes),
+    );
     const block: Block = { bytes: null, loaded: reading.then((bytes) => (block.bytes = bytes)) };
     block.loaded.catch(() => undefined); // Whoever needs this block gets its error.
     return block;
@@ -71,6 +77,6 @@ export class ReadAhead {
     if (!oldest || this.blocks.size < BLOCKS_KEPT) return null;
     const [index, { bytes }] = oldest;
     this.blocks.delete(index);
-    return bytes?.buffer.byteLength === BLOCK_BYTES ? bytes.buffer : null;
+    return bytes?.buffer.byteLength === this.blockBytes ? bytes.buffer : null;
   }
 }

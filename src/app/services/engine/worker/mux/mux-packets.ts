@@ -106,7 +106,7 @@ async function addTrack(
   const disposition = { default: !output.tracks.some((other) => other.isAudioTrack()) };
   output.addAudioTrack(sink, { languageCode: language ?? undefined, name: title ?? undefined, disposition });
   return {
-    packets: soundPackets(parts, decoderConfig.sampleRate),
+    packets: soundPackets(parts, decoderConfig),
     add: (packet) => sink.add(packet, { decoderConfig }),
   };
 }

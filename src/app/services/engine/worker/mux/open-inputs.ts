@@ -7,7 +7,7 @@ export class OpenInputs implements Disposable {
   private readonly open = new Map<ByteSource, { input: Input; users: number }>();
 
   take(bytes: ByteSource): Input {
-    const entry = this.open.get(bytes) ?? { input: openInput(bytes), users: 0 };
+    const entry = this.open.get(bytes) ?? { input: openInput(bytes, 'copying'), users: 0 };
     this.open.set(bytes, entry);
     entry.users++;
     return entry.input;

@@ -1,8 +1,9 @@
 import { EncodedPacket, EncodedPacketSink, InputTrack } from 'mediabunny';
-import { AAC_FRAME_SAMPLES } from '../../../../shared/formats/audio-codecs';
+import { AAC_FRAME_SAMPLES, hasSilentFrame } from '../../../../shared/formats/audio-codecs';
 import { VideoTrack } from '../../../../shared/model/media-info';
 import { frameUs, ROUNDING_US } from '../../../../shared/time/sampling';
 import { toSeconds } from '../../../../shared/time/time-range';
+import { silentFrame } from '../sound/silence';
 
 /** A track of an open file, the stretch of it to take, and where that goes: all in seconds. */
 export interface OpenPart {
@@ -54,17 +55,23 @@ export async function* picturePackets(
 
 /**
  * The packets of parts of an AAC track. Each starts where the one before ends, unless the file has a real gap there.
- * At a join, packets are taken or left so that the sound stays within half a packet of its picture.
+ * At a join, packets are left out, or silence is put in, so that the sound stays within a packet of its picture.
  */
-export async function* soundPackets(parts: AsyncIterable<OpenPart>, sampleRate: number): AsyncGenerator<EncodedPacket> {
+export async function* soundPackets(
+  parts: AsyncIterable<OpenPart>,
+  { codec, sampleRate, numberOfChannels }: AudioDecoderConfig,
+): AsyncGenerator<EncodedPacket> {
   let cursor: number | null = null;
   let joining = false;
+  const fills = hasSilentFrame(codec, numberOfChannels);
   for await (const { track, start, end, at } of parts) {
     const length = await aacFrameSeconds(track, sampleRate);
     for await (const packet of new EncodedPacketSink(track).packets()) {
       const wanted = packet.timestamp - start + at;
       if (packet.timestamp >= end) break;
       if (joining && cursor !== null && wanted < cursor - length / 2) continue;
+      for (; joining && fills && cursor !== null && wanted >= cursor + length * 0.75; cursor += length)
+        yield new EncodedPacket(silentFrame(numberOfChannels), 'key', cursor, length);
       joining = false;
       const timestamp: number =
         cursor === null || wanted > cursor + length * 0.75 ? wanted : Math.min(cursor, wanted + length * 0.75);

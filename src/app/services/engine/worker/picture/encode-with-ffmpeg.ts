@@ -3,7 +3,7 @@ import { VideoCodecId } from '../../../../shared/formats/containers';
 import { bySourceId } from '../../../../shared/planning/plan';
 import { PictureEncoding, PicturePiece } from '../../../../shared/planning/video-plan';
 import { valueOf } from '../../../../shared/time/rational';
-import { EvenSampling, isEven } from '../../../../shared/time/sampling';
+import { EvenSampling, isEven, isReversed } from '../../../../shared/time/sampling';
 import { SECOND_US } from '../../../../shared/time/time-range';
 import { writeFile } from '../../../files/worker/disk-file';
 import { freeBytes } from '../../../files/worker/free-bytes';
@@ -92,7 +92,7 @@ async function encodePiece(piece: PicturePiece, encoding: PictureEncoding, job: 
     ],
     ...timing,
     ...ENCODER_ARGS[encoding.codec](encoding),
-    ...['-bf', '0', '-g', String(Math.ceil(valueOf(frameRate) * (encoding.codec === 'mpeg2video' ? 0.5 : 4)))],
+    ...['-bf', '0', '-g', String(Math.ceil(valueOf(frameRate) * (encoding.codec === 'h264' ? 4 : 0.5)))],
     ...Object.entries(tags).flatMap(([option, value]) => (value ? [option, value] : [])),
     ...[
       '-output_ts_offset',
@@ -115,7 +115,7 @@ async function storedInput(
 ): Promise<PieceInput> {
   const source = bySourceId(job.sources, sourceId);
   const { input, filters } = await samplingArgs(source, video, sampling);
-  const reversing = isEven(sampling) && sampling.stepUs < 0 ? ['reverse'] : [];
+  const reversing = isReversed(sampling) ? ['reverse'] : [];
   return {
     inputs: [source.bytes],
     input,

@@ -1,17 +1,16 @@
-import { planeBytes } from '../../../../shared/geometry/rect';
 import { bySourceId } from '../../../../shared/planning/plan';
-import { REVERSE_BYTES } from '../../../../shared/planning/plan-picture-encoding';
+import { decodedSize } from '../../../../shared/planning/plan-picture-encoding';
 import { PictureEncoding, PicturePiece } from '../../../../shared/planning/video-plan';
 import { EvenSampling, frameUs, isEven, Sampling } from '../../../../shared/time/sampling';
 import { freeBytes } from '../../../files/worker/free-bytes';
 import { openInput } from '../io/packet-io';
 import { Job } from '../job';
-import { backwards } from './backwards';
 import { colorSpaceOf } from './color-space';
 import { deviceFrames } from './device-frames';
 import { ffmpegFrames } from './ffmpeg-frames';
 import { FrameShaper } from './frame-shaper';
 import { Planes } from './planes';
+import { planesBackwards } from './planes-on-disk';
 
 /** A piece's frames as planes, in the order of the output. Each is good until the next is asked for. */
 export async function* piecePlanes(
@@ -25,22 +24,24 @@ export async function* piecePlanes(
 
   async function* forwards(sampling: Sampling): AsyncGenerator<Planes> {
     if (input) {
-      for await (const { frame } of deviceFrames(input, source.media, piece.video, sampling))
-        yield await shaper.planes(frame);
+      for await (const { frame } of deviceFrames(input, source.media, piece.video, sampling)) {
+        const planes = await shaper.planes(frame);
+        job.stillWorking();
+        yield planes;
+        shaper.recycle(planes);
+      }
     } else {
       const frames = ffmpegFrames(source, { ...piece, sampling }, encoding.colour, { onTime: job.stillWorking });
-      for await (const data of frames) yield { ...piece.geometry.output, data };
+      for await (const data of frames) {
+        yield { ...piece.geometry.output, data };
+        freeBytes(data);
+      }
     }
   }
 
-  const mostHeld = REVERSE_BYTES / encoding.lanes / planeBytes(input ? piece.geometry.crop : encoding.size);
-  for await (const planes of piece.sampling.stepUs < 0
-    ? backwards(piece.sampling, mostHeld, forwards)
-    : forwards(piece.sampling)) {
-    yield planes;
-    if (input) shaper.recycle(planes);
-    else freeBytes(planes.data);
-  }
+  yield* piece.sampling.stepUs < 0
+    ? planesBackwards(piece.sampling, decodedSize(piece), `${job.scratchPath}.reversed${piece.atUs}`, forwards)
+    : forwards(piece.sampling);
   shaper.free();
 }
 

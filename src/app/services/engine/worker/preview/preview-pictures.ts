@@ -2,7 +2,7 @@ import { EncodedPacketSink, Input } from 'mediabunny';
 import { UPRIGHT } from '../../../../shared/geometry/orientation';
 import { pixelsOf, shrinkTo } from '../../../../shared/geometry/rect';
 import { VideoTrack } from '../../../../shared/model/media-info';
-import { isEven, ROUNDING_US, Sampling } from '../../../../shared/time/sampling';
+import { isReversed, ROUNDING_US, Sampling } from '../../../../shared/time/sampling';
 import { toMicroseconds } from '../../../../shared/time/time-range';
 import { freeBytes } from '../../../files/worker/free-bytes';
 import { PictureRequest, Source } from '../../engine-api';
@@ -11,6 +11,7 @@ import { backwards } from '../picture/backwards';
 import { deviceFrames } from '../picture/device-frames';
 import { ffmpegFrames } from '../picture/ffmpeg-frames';
 import { packetTimeUs, probePackets } from '../probe/ffprobe';
+import { FrameScaler } from './frame-scaler';
 
 const REVERSE_BYTES = 64e6;
 const KEPT_OPEN_MS = 10_000;
@@ -52,11 +53,11 @@ export function previewPictures(request: PictureRequest, signal: AbortSignal): A
 
   async function* forwards(run: Sampling): AsyncGenerator<ImageBitmap> {
     if (request.decoder === 'device') {
-      const scaling = { resizeWidth: size.width, resizeHeight: size.height, resizeQuality: 'low' } as const;
+      using scaler = new FrameScaler(size);
       using borrowed = borrowInput(request);
       for await (const { frame } of deviceFrames(borrowed.input, source.media, video, run)) {
         signal.throwIfAborted();
-        yield await createImageBitmap(frame, scaling);
+        yield await scaler.scale(frame);
       }
       return;
     }
@@ -66,7 +67,7 @@ export function previewPictures(request: PictureRequest, signal: AbortSignal): A
       yield picture;
     }
   }
-  return isEven(sampling) && sampling.stepUs < 0
+  return isReversed(sampling)
     ? backwards(sampling, REVERSE_BYTES / (4 * pixelsOf(size)), forwards)
     : forwards(sampling);
 }

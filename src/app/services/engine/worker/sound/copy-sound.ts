@@ -15,7 +15,7 @@ export const copySound = (copy: SoundCopy, file: SoundFile, job: Job): Promise<F
 
 async function copyPackets({ sourceId, track, range }: SoundCopy, file: SoundFile, job: Job): Promise<File> {
   const { bytes, media } = bySourceId(job.sources, sourceId);
-  using input = openInput(bytes);
+  using input = openInput(bytes, 'copying');
   const source = await findTrack(input, track);
   const codec = source.isAudioTrack() && (await source.getCodec());
   const decoderConfig = source.isAudioTrack() && (await source.getDecoderConfig());

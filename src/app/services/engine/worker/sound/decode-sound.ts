@@ -2,7 +2,7 @@ import { clamp } from '../../../../shared/model/clamp';
 import { bySourceId, bytesPerSample, PcmFormat, SoundPiece } from '../../../../shared/planning/plan';
 import { SECOND_US, TimeRange } from '../../../../shared/time/time-range';
 import { SourcesById } from '../../engine-api';
-import { seconds, sourceArgs } from '../ffmpeg/arguments';
+import { NO_PICTURES, seconds, sourceArgs } from '../ffmpeg/arguments';
 import { ffmpegChunks, FfmpegRun } from '../ffmpeg/run-ffmpeg';
 import { exactly, reversed } from './pcm-streams';
 
@@ -49,6 +49,8 @@ export function pieceRun(piece: SoundPiece, pcm: PcmFormat, sources: SourcesById
     inputs: [bytes],
     args: [
       ...FOLLOW_TIMESTAMPS,
+      // Other containers' start times depend on what the picture's decoder finds.
+      ...(media.video?.packets ? NO_PICTURES : []),
       ...sourceArgs(media, seekUs),
       '-map',
       `0:${piece.trackIndex}`,

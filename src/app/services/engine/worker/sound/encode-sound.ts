@@ -70,7 +70,7 @@ export function encodeSound(encoding: SoundEncoding, file: SoundFile, job: Job):
   });
 }
 
-export async function encodeStretch(stretch: Stretch, encoding: SoundEncoding, onTime: Job['onTime']) {
+async function encodeStretch(stretch: Stretch, encoding: SoundEncoding, onTime: Job['onTime']) {
   const { pcm } = encoding;
   const source = [...rawPcmArgs(pcm), '-ar', String(pcm.sampleRate), '-ch_layout', pcm.layout, '-i', inputPath(0)];
   const args = [...source, ...ENCODERS[encoding.codec].args(encoding), '-f', 'matroska'];

@@ -1,12 +1,13 @@
 import { PcmFormat, SoundPiece } from '../../../../shared/planning/plan';
 import { SECOND_US } from '../../../../shared/time/time-range';
+import { freeBytes } from '../../../files/worker/free-bytes';
 import { concatBytes } from '../io/concat-bytes';
 
 type Blocks = AsyncGenerator<Uint8Array<ArrayBuffer>>;
 
 /** The first is short, so that a preview starts at once. */
 const FIRST_STRETCH_S = 2;
-const LONGEST_STRETCH_S = 60;
+const LONGEST_STRETCH_S = 20;
 /** Seeking is not exact to the sample in every container, so stretches overlap by this many, and cross-fade. */
 const OVERLAP_SAMPLES = 256;
 
@@ -48,7 +49,8 @@ export async function* reversed(
       range: { startUs: timeAt(done + samples), endUs: timeAt(done) },
     }))
       parts.push(block);
-    const values = new Float32Array(concatBytes(parts).buffer, 0, samples * channels).reverse();
+    const bytes = concatBytes(parts);
+    const values = new Float32Array(bytes.buffer, 0, samples * channels).reverse();
     // That also turned round the channels of each sample.
     for (let at = 0; channels === 2 && at < values.length; at += 2)
       [values[at], values[at + 1]] = [values[at + 1] ?? 0, values[at] ?? 0];
@@ -57,6 +59,7 @@ export async function* reversed(
     for (let at = 0; at < own; at += blockSamples) {
       yield new Uint8Array(values.slice(at * channels, Math.min(own, at + blockSamples) * channels).buffer);
     }
+    [...parts, bytes].forEach(freeBytes);
     done += own;
   }
 }

@@ -18,7 +18,7 @@ export async function* spliceStretches(
   const encode = async (stretch: Stretch) => ({ ...stretch, frames: await encodeStretch(stretch) });
   const stretches = pMapIterable(cutStretches(blocks, splicer, sizing), encode, {
     concurrency: workers,
-    backpressure: workers + 2,
+    backpressure: workers + 1,
   });
 
   let earlier: Awaited<ReturnType<typeof encode>> | undefined;

@@ -28,7 +28,7 @@ function ownSamples(
 ): number {
   const fewest = Math.max(FEWEST_SAMPLES, 2 * overlapSamples);
   const share = Math.min((expectedSamples - firstSample) / (workers + 1), fewest * (index + 2));
-  return clamp(share, fewest, Math.max(MOST_BYTES / sampleBytes, 8 * overlapSamples));
+  return clamp(share, fewest, Math.max(MOST_BYTES / sampleBytes, 6 * overlapSamples));
 }
 
 export async function* cutStretches(
