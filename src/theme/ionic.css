@@ -85,6 +85,10 @@ ion-toggle {
   --handle-background-checked: var(--key);
 }
 
+ion-toggle::part(label) {
+  white-space: normal;
+}
+
 ion-toggle.md {
   --handle-background-checked: var(--ink);
 }

@@ -54,10 +54,7 @@ test('a merge is saved with its order, and deleting it keeps its export', async 
   expect(numbersIn(await app.exportEdit())[0]).toBe(100);
 
   await app.tap('done', 'tab-projects');
-  await app
-    .get('project')
-    .locator('ion-item-sliding')
-    .evaluate((row) => row.open('end'));
+  await app.tap('more');
   await app.get('project').getByRole('button', { name: 'Delete' }).click();
   await app.answer('Delete');
   await expect(app.page.getByText('No projects yet — start from Tools')).toBeVisible();

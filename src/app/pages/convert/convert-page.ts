@@ -31,7 +31,7 @@ import { VideoWindow } from '../../shared/ui/video-window';
     </ion-content>
     <app-start-bar action="Convert" [job]="job" [disabled]="form.invalid" />
   `,
-  styles: 'app-video-window { --picture-height: clamp(100px, 15vh, 320px); }',
+  styles: 'app-video-window { --picture-height: clamp(100px, 100vh - 710px, 400px); }',
 })
 export class ConvertPage {
   private readonly settings = inject(Library).settings;

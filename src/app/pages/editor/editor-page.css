@@ -44,3 +44,28 @@ app-picture-view {
     height: 36%;
   }
 }
+
+/* A wide screen has the picture beside the controls. */
+@media (orientation: landscape) and (min-width: 640px) {
+  :host {
+    display: grid;
+    grid-template: auto minmax(0, 1fr) auto / 1fr min(54%, 32rem);
+    background: var(--ground);
+  }
+
+  app-page-header {
+    grid-column: span 2;
+  }
+
+  .stage,
+  .stage.cropping {
+    grid-row: span 2;
+    height: auto;
+    padding: 24px 24px max(24px, var(--ion-safe-area-bottom, 0px)) max(24px, var(--ion-safe-area-left, 0px));
+  }
+
+  .deck {
+    padding-top: 12px;
+    padding-right: max(var(--gutter), var(--ion-safe-area-right, 0px));
+  }
+}

@@ -35,28 +35,27 @@ import { HomeHeader } from './home-header';
   `,
   styles: `
     .column {
-      min-height: 100%;
+      min-height: min(100%, 740px);
       gap: 14px;
     }
     .keys {
-      flex: 1;
+      flex: 1 0 auto;
       grid-template-columns: repeat(auto-fit, minmax(min(max(8.5rem, 31%), 100%), 1fr));
       grid-auto-rows: 1fr;
       gap: 10px;
-      max-height: max(34rem, 60vh);
     }
     .keys .key {
       flex-direction: column;
       align-items: start;
       justify-content: end;
       gap: 2px;
-      padding: 14px 14px 16px;
-      font-size: 1.45rem;
+      padding: 12px 12px 14px;
+      font-size: clamp(1.25rem, 5.9vw, 1.45rem);
       text-align: start;
     }
     .key ion-icon {
       margin-bottom: auto;
-      padding-bottom: 12px;
+      padding-bottom: 8px;
       font-size: 32px;
     }
     small {

@@ -41,3 +41,9 @@ app-notice .key {
   margin: 0;
   font-size: 1.25rem;
 }
+
+@media (hover: none) {
+  .drop {
+    display: none;
+  }
+}

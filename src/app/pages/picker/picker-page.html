@@ -32,6 +32,7 @@
             tool().takesAudioFiles ? ', or an audio file' : ''
           }}. Any size.
         </p>
+        <p class="soft drop">Or drop files here.</p>
       }
     </div>
   </div>

@@ -32,7 +32,7 @@ import { ActionBar } from '../../shared/ui/action-bar';
       </button>
     </app-action-bar>
   `,
-  styles: ':host { display: contents; --key-width: 6rem; }',
+  styles: ':host { display: contents; } .keys { --key-width: 6rem; }',
 })
 export class OutputKeys {
   protected readonly actions = inject(OutputActions);

@@ -23,7 +23,7 @@ import { CONTAINER_CHOICES } from '../../shared/ui/video-choices';
       padding-bottom: calc(var(--gutter) + var(--ion-safe-area-bottom, 0px));
     }
     app-choice {
-      --key-width: 3.1rem;
+      --key-width: 2.95rem;
     }
     ion-toggle {
       width: 100%;

@@ -18,8 +18,8 @@ const LONG_SIDE = 192;
 const SEEK_BEYOND_US = 4 * SECOND_US;
 /** Further apart than this, the key frame before is as good as the frame itself. */
 const KEY_FRAMES_BEYOND_US = 30 * SECOND_US;
-/** Videos often open on black. */
-const POSTER_AT_US = SECOND_US / 2;
+/** Videos often open on black, so a poster is the middle of up to this much of the first half. */
+const POSTER_RANGE_US = 30 * SECOND_US;
 
 /** Small pictures of sources and outputs, as data URLs. */
 @Injectable({ providedIn: 'root' })
@@ -61,7 +61,7 @@ export class Thumbnails {
   poster(sourceId: string, source: Source, edits: Edits = NO_EDITS): Promise<string | null> {
     return this.oneAtATime(async () => {
       const whole = edits.trim ?? videoOf(source);
-      const range = { startUs: whole.startUs, endUs: Math.min(whole.endUs, whole.startUs + 2 * POSTER_AT_US) };
+      const range = { startUs: whole.startUs, endUs: whole.startUs + Math.min(lengthUs(whole) / 2, POSTER_RANGE_US) };
       for await (const url of this.strip(sourceId, source, range, 1, new AbortController().signal, edits)) return url;
       return null;
     }).catch(() => null);

@@ -13,6 +13,7 @@ import { encodedCodec, encodedSoundBytes, lossyPcm, pcmFormatFor, reachableKbps 
 /** Codec delay and padding, at the lowest sample rates. */
 const PADDING_US = 300_000;
 const FLAC_MAX_CHANNELS = 8;
+const COVER_BYTES = 120_000;
 
 type Route = Pick<AudioFilePlan, 'fileType' | 'sound' | 'expected' | 'lossless' | 'notes'>;
 
@@ -27,7 +28,8 @@ export function planAudioFile(clip: Clip, output: AudioOutput, media: MediaInfo,
     ? copyRoute(clip, track, intersect(range, track), naturalType, device)
     : encodeRoute(clip, track, range, output, device);
   const labels = planLabels(clip.sourceId, output, media, route.fileType);
-  return { kind: 'audio', labels, recordedAt: media.recordedAt, peakBytes: route.expected.sizeBytes, ...route };
+  const expected = { ...route.expected, sizeBytes: route.expected.sizeBytes + (labels.cover ? COVER_BYTES : 0) };
+  return { kind: 'audio', labels, recordedAt: media.recordedAt, peakBytes: expected.sizeBytes, ...route, expected };
 }
 
 function requireSound(media: MediaInfo, chosenIndex: number | null): AudioTrack {

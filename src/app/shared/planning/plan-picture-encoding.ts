@@ -36,7 +36,7 @@ const HELD_BYTES = 65e6;
 /** The frames that one lane keeps on disk while it reverses them. */
 export const REVERSE_DISK_BYTES = 300e6;
 /** Each piece is held in memory until those before it are written. */
-const MOST_PIECE_BYTES = 16e6;
+const MOST_PIECE_BYTES = 12e6;
 const SHORTEST_PIECE_S = 1.5;
 const LONGEST_PIECE_S = 20;
 /** Device encoders refuse tiny pictures. */

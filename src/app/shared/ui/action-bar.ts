@@ -6,6 +6,7 @@ import { Component } from '@angular/core';
   template: '<div class="column"><ng-content /></div>',
   styles: `
     :host {
+      --key-width: 130px; /* Two keys stay side by side in large text, or they would cover the screen. */
       padding-bottom: var(--ion-safe-area-bottom, 0);
       border-top: 1px solid var(--edge);
       background: var(--ground);

@@ -1,4 +1,4 @@
-import { Component, computed, input } from '@angular/core';
+import { afterRenderEffect, Component, computed, ElementRef, input, viewChild } from '@angular/core';
 import { AbstractControl, FormControl, FormGroup, ReactiveFormsModule, ValidationErrors } from '@angular/forms';
 import { CONTAINER_IDS, ContainerId, CONTAINERS } from '../formats/containers';
 import { Quality, VideoOutput } from '../model/export-request';
@@ -69,6 +69,7 @@ export function videoOutputOf({ container, quality, size, typedSize }: Choices, 
         <label class="row">
           <span class="label">Limit in MB</span>
           <input
+            #limit
             class="field grow"
             data-testid="size-limit"
             inputmode="decimal"
@@ -87,7 +88,7 @@ export function videoOutputOf({ container, quality, size, typedSize }: Choices, 
       display: contents;
     }
     .narrow {
-      --key-width: 3.1rem;
+      --key-width: 2.95rem;
     }
   `,
 })
@@ -108,4 +109,11 @@ export class VideoChoices {
     ...SIZE_LIMITS_MB.map((megabytes) => ({ value: megabytes, label: `${megabytes} MB`, testId: `size-${megabytes}` })),
     { value: 'typed', label: 'Other', testId: 'size-other' },
   ];
+
+  private readonly limit = viewChild<ElementRef<HTMLInputElement>>('limit');
+
+  constructor() {
+    // On a small screen the field appears under the main key, out of sight.
+    afterRenderEffect(() => this.limit()?.nativeElement.focus());
+  }
 }

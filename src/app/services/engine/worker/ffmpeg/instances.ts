@@ -34,7 +34,7 @@ export async function windDown<T>(lastStep: () => Promise<T>): Promise<T> {
   try {
     return await lastStep();
   } finally {
-    for (const { ffmpeg } of [...used.values()].flat()) ffmpeg.terminate();
+    endKeptInstances();
     await Promise.allSettled(spares.map(async (spare) => (await spare).terminate()));
   }
 }
@@ -51,4 +51,9 @@ export async function takeInstance(command: string): Promise<Instance> {
 export function keepInstance(command: string, { ffmpeg, runs }: Instance): void {
   if (runs + 1 < MOST_RUNS) used.set(command, [...(used.get(command) ?? []), { ffmpeg, runs: runs + 1 }]);
   else ffmpeg.terminate();
+}
+
+export function endKeptInstances(): void {
+  for (const { ffmpeg } of [...used.values()].flat()) ffmpeg.terminate();
+  used.clear();
 }

@@ -10,6 +10,7 @@ import {
 import { FailureError } from '../../../../shared/model/failure';
 import { bytesPerSample, SoundEncoding } from '../../../../shared/planning/plan';
 import { toSamples } from '../../../../shared/time/time-range';
+import { endKeptInstances } from '../ffmpeg/instances';
 import { inputPath } from '../ffmpeg/protocol';
 import { ffmpegToBytes, ffmpegToFile } from '../ffmpeg/run-ffmpeg';
 import { writeFile } from '../../../files/worker/disk-file';
@@ -63,6 +64,7 @@ export function encodeSound(encoding: SoundEncoding, file: SoundFile, job: Job):
         endSample = start + length;
       }
     }
+    endKeptInstances();
     if (endSample <= 0) throw new FailureError({ code: 'unreadable', cause: 'damaged' });
     await output.finalize();
     const correction = muxer.trimEnd?.(endSample);
