@@ -4,7 +4,7 @@ import { availableParallelism } from 'node:os';
 export default defineConfig({
   fullyParallel: true,
   forbidOnly: !!process.env.CI,
-  workers: Math.max(2, availableParallelism() - 1),
+  workers: Math.max(3, availableParallelism()),
   timeout: 180_000,
   expect: { timeout: 20_000 },
   reporter: 'list',

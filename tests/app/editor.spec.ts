@@ -173,6 +173,7 @@ test('Mute keeps a silent track, Remove none, and a plain turn is a copy', async
     turned('RGBY'),
   ]);
   await app.tap('open-in-editor');
+  await app.get('result').waitFor({ state: 'hidden' });
   await expectShown(app, { corners: turned('RGBY') });
   await app.tap('audio-remove');
   expect(ffprobe(await app.exportEdit()).audio).toEqual([]);
@@ -218,7 +219,9 @@ test('one frame of an hour can be reached on the filmstrip', async ({ app }) => 
   );
   const { x, y, width } = await app.get('scrubber').boundingBox();
   await app.page.mouse.click(x + width * 0.7, y + 20);
-  while (await app.get('zoom-in').isEnabled()) await app.tap('zoom-in');
+  // Each step shows a quarter as much, down to 8 of the 36,000 frames.
+  await app.tap(...Array(7).fill('zoom-in'));
+  await expect(app.get('zoom-in')).toBeDisabled();
   const frameAt = async (share) => {
     await app.page.mouse.click(x + width * share, y + 20);
     await app.page.evaluate(() => new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve))));

@@ -6,7 +6,7 @@ import { seededRandom } from '../support/random.ts';
 import { expect, test } from '../support/test.ts';
 
 /** `FAULTS=200 npm test -- faults` runs that many in all. */
-const TOTAL = Number(process.env.FAULTS ?? 16);
+const TOTAL = Number(process.env.FAULTS ?? 8);
 
 const clip = () => markedClip('clip.mp4', 2);
 const toast = (app) => app.page.locator('ion-toast:not(.overlay-hidden)').first();
@@ -120,7 +120,10 @@ test.use({ expectFallback: true, expectedError: new RegExp(CRASH) });
 
 Object.entries(FAULTS).forEach(([faultName, fault], faultIndex) => {
   Object.entries(ACTIONS).forEach(([actionName, { ready, act, mayRemove }], actionIndex) => {
-    const rounds = Math.floor((TOTAL + 15 - faultIndex * 4 - actionIndex) / 16);
+    // In this order, the first eight meet each fault and each action twice.
+    const place = ((actionIndex - faultIndex + 4) % 4) * 4 + faultIndex;
+    const rounds = Math.ceil((TOTAL - place) / 16);
+    if (rounds <= 0) return;
 
     test(`${faultName} during ${actionName}, ${rounds} times`, async ({ app }, testInfo) => {
       test.setTimeout(120_000 + 60_000 * rounds);
@@ -139,11 +142,11 @@ Object.entries(FAULTS).forEach(([faultName, fault], faultIndex) => {
         const before = await kept(app);
         const target = mayRemove && app.page.url().split('/').at(-1);
         const at = 1 + Math.floor(random() * steps);
-        const state = await arm(app, fault, at, random);
-        const promised = await act(app).catch((error) => {
-          if (faultName !== 'a killed page' || !state.happened) throw error;
+        const disarm = await arm(app, fault, at, random);
+        const promised = await act(app).catch(async (error) => {
+          if (faultName !== 'a killed page' || !(await disarm())) throw error;
         });
-        if (state.happened) round++;
+        if (await disarm()) round++;
         else steps = Math.max(1, at - 1);
 
         // An app that lives on has cleaned up already.

@@ -114,8 +114,9 @@ test('recordings put end to end, each with its own clock, play and convert as on
       );
     await app.open('edit', bytesFixture(`joined.${extension}`, Buffer.concat([part(0, 100), part(60, secondStart)])));
     await expect(app.get('trim-end')).toHaveValue(/^0:04\.0/);
-    const numbers = numbersIn(await app.exportEdit('quality-high'));
- console.log(extension, numbers.length, numbers.slice(56,64), numbers.slice(-3));
+    // The second part follows the first one's sound, so it can lie half a frame late, and end with the frame before its last.
+    const numbers = [...new Set(numbersIn(await app.exportEdit('quality-high')))];
+    expect(numbers.slice(0, 119)).toEqual(range(0, 119));
     await app.tap('done');
   }
 });

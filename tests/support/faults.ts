@@ -65,14 +65,16 @@ export async function restartForFaults(app) {
 
 export const stepsSoFar = (app) => app.page.evaluate(() => window.faults.steps);
 
-/** Has `fault` happen `steps` from now. The result says whether it has. */
+/** Has `fault` happen `steps` from now. The function that it returns calls that off, and says whether it came too late. */
 export async function arm(app, fault, steps, random) {
-  const state = { happened: false };
-  app.page.once('dialog', async (dialog) => {
-    state.happened = true;
-    const orders = await fault(app, random);
-    if (orders) await dialog.accept(JSON.stringify(orders));
+  let happening;
+  app.page.once('dialog', (dialog) => {
+    happening = Promise.resolve(fault(app, random)).then((orders) => orders && dialog.accept(JSON.stringify(orders)));
   });
   await app.page.evaluate((steps) => (window.faults.at = window.faults.steps + steps), steps);
-  return state;
+  return async () => {
+    await app.page.evaluate(() => (window.faults.at = Infinity)).catch(() => {}); // The page may have been killed.
+    await happening;
+    return happening !== undefined;
+  };
 }

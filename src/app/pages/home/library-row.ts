@@ -7,10 +7,9 @@ import { ellipsisVerticalSharp } from 'ionicons/icons';
 @Component({
   selector: 'app-library-row',
   imports: [DatePipe, IonIcon, IonItem, IonItemOption, IonItemOptions, IonItemSliding],
-  host: { role: 'listitem' },
   template: `
     <ion-item-sliding #sliding>
-      <ion-item lines="full" role="none">
+      <ion-item lines="full">
         <button class="row open" (click)="opened.emit()">
           <span class="window">
             @if (thumbnail(); as picture) {

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { canRetry, replacedJobs } from './queue-rules';
+import { canRetry, mayCopy, replacedJobs } from './queue-rules';
 
 const NOW = Date.parse('2026-03-20T00:00:00Z');
 const job = (id, status, more) => ({ id, status, inBatch: false, finishedAt: '2026-03-19T00:00:00Z', ...more });
@@ -27,4 +27,14 @@ test('a batch is replaced only by the next batch, once it is over', () => {
   expect(replaced(batch, false)).toEqual([]);
   expect(replaced(batch, true)).toEqual(['done', 'bad']);
   expect(replaced([...batch, job('waiting', 'queued', { inBatch: true })], true)).toEqual([]);
+});
+
+test('a copy gives way to a job, unless the job is long or a waiting one needs it', () => {
+  const running = (progress) => ({ status: 'running', progress, startedAt: new Date(0).toISOString() });
+  const may = (jobs, nowMs) => mayCopy(jobs, () => true, 600e6, nowMs);
+  expect(may([], 0)).toBe(true);
+  expect(may([running(0.001)], 1000)).toBe(false);
+  expect(may([running(0.5)], 10_000)).toBe(false);
+  expect(may([running(0.05)], 10_000)).toBe(true);
+  expect(may([running(0.5), { status: 'queued' }], 1000)).toBe(true);
 });

@@ -45,12 +45,16 @@ export function pieceRun(piece: SoundPiece, pcm: PcmFormat, sources: SourcesById
     ...(piece.fadesAtUs ? fadeFilters(piece.fadesAtUs, piece.range.startUs) : []),
     ...tempoFilters(piece.speed ?? 1),
   ];
+  // Otherwise ffmpeg's zero is the picture's start, which it finds only by decoding.
+  const startsTheFile = media.audio.some(
+    (track) => track.index === piece.trackIndex && media.originUs + track.startUs === media.containerStartUs,
+  );
   return {
     inputs: [bytes],
     args: [
       ...FOLLOW_TIMESTAMPS,
-      // Other containers' start times depend on what the picture's decoder finds.
-      ...(media.video?.packets ? NO_PICTURES : []),
+
+      ...(startsTheFile ? NO_PICTURES : []),
       ...sourceArgs(media, seekUs),
       '-map',
       `0:${piece.trackIndex}`,
