@@ -2,7 +2,7 @@
 // Plain JavaScript, because it has to start on whatever Node the machine has.
 import { spawnSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
-import { existsSync, readFileSync, writeFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { delimiter, dirname, join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
@@ -43,8 +43,9 @@ function runOrExit(command, args, options) {
 }
 
 const stamp = join(root, 'node_modules', '.installed-lock');
-const lock = createHash('sha256')
-  .update(readFileSync(join(root, 'package-lock.json')))
+const patches = readdirSync(join(root, 'patches')).map((name) => join('patches', name));
+const lock = ['package-lock.json', ...patches]
+  .reduce((hash, path) => hash.update(readFileSync(join(root, path))), createHash('sha256'))
   .digest('hex');
 if (!existsSync(stamp) || readFileSync(stamp, 'utf8') !== lock) {
   const shell = process.platform === 'win32';

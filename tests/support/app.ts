@@ -178,6 +178,21 @@ export class App {
     return all.filter((stored) => stored.kind === kind).map(({ version, record }) => ({ version, ...record }));
   }
 
+  /** Puts records into storage behind the app's back, each as `{ version, kind, record }`. */
+  storeRecords(all) {
+    return this.page.evaluate(
+      (all) =>
+        new Promise((resolve) => {
+          indexedDB.open('library').onsuccess = ({ target: { result: database } }) => {
+            const store = database.transaction('_ionickv', 'readwrite').objectStore('_ionickv');
+            for (const stored of all) store.put(stored, `${stored.kind}/${stored.record.id}`);
+            store.transaction.oncomplete = () => resolve(database.close());
+          };
+        }),
+      all,
+    );
+  }
+
   /** Waits until this many picked files have their workspace copy. */
   async copiesMade(count) {
     await expect.poll(async () => (await this.storedRecords('source')).filter(({ uri }) => uri).length).toBe(count);
