@@ -16,7 +16,7 @@ import { startWatchdog } from './watchdog';
 
 /** Failures that another route might not have. */
 const ROUTE_FAULTS: readonly Failure['code'][] = ['engine', 'wrong-output', 'stalled'];
-const MOST_ATTEMPTS = 10;
+const MOST_ATTEMPTS = 16;
 
 /** Takes one job from its request to a checked, listed output, and leaves nothing else behind. */
 @Injectable({ providedIn: 'root' })

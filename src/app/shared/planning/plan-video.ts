@@ -16,7 +16,8 @@ import { planPictureEncoding, reversalBytes } from './plan-picture-encoding';
 import { encodedCodec, encodedSoundBytes } from './plan-sound';
 import { planSubtitles } from './plan-subtitles';
 import { planVideoSounds } from './plan-video-sounds';
-import { Budget, FIRST_FITTING, sizeBudget, withOverhead } from './size-budget';
+import { Budget, sizeBudget, withOverhead } from './size-budget';
+import { FIRST_FITTING } from './size-fitting';
 import { heardTrack } from './sound-pieces';
 import { CopyPart, SoundTrackPlan, VideoPlan } from './video-plan';
 

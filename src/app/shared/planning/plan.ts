@@ -6,7 +6,7 @@ import { FailureError } from '../model/failure';
 import { AudioTrack, MediaInfo } from '../model/media-info';
 import { TimeRange } from '../time/time-range';
 import type { Labels } from './plan-labels';
-import type { Fitting } from './size-budget';
+import { Fitting } from './size-fitting';
 import type { GifPlan, VideoPlan } from './video-plan';
 
 /** What a plan may use. A route that fails is struck from here, and the job is planned again. */

@@ -1,6 +1,6 @@
 import { Capabilities, Plan } from './plan';
 import { soundBytes } from './plan-video';
-import { FIRST_FITTING, nextFitting } from './size-budget';
+import { FIRST_FITTING, nextFitting } from './size-fitting';
 
 /** What is left of `device` after `plan` failed, or null when the plan used no route that could be to blame. */
 export function withoutFailedRoutes(plan: Plan, device: Capabilities): Capabilities | null {

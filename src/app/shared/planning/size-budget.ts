@@ -3,6 +3,7 @@ import { pixelsOf, Size } from '../geometry/rect';
 import { FailureError } from '../model/failure';
 import { toSeconds } from '../time/time-range';
 import { codecCost } from './bitrate';
+import { AIM, FIRST_FITTING, Fitting } from './size-fitting';
 
 export interface Budget {
   readonly shortSide: number;
@@ -10,19 +11,6 @@ export interface Budget {
   readonly pictureBitsPerSecond: number;
   readonly soundKbps: number;
 }
-
-/** What earlier attempts at a size limit have taught. */
-export interface Fitting {
-  /** How many came out too small. */
-  readonly undershoots: number;
-  /** How much of its share the picture asks the encoder for. */
-  readonly scale: number;
-  /** How many sizes below, or above, the one that its bitrate suggests the picture is made. */
-  readonly stepsDown: number;
-  readonly wasOver: boolean;
-}
-
-export const FIRST_FITTING: Fitting = { undershoots: 0, scale: 1, stepsDown: 0, wasOver: false };
 
 export interface Content {
   readonly durationUs: number;
@@ -37,12 +25,6 @@ const SOUND_KBPS = [128, 96, 64, 48];
 /** In H.264: below this, a smaller picture looks better than a starved one. */
 const GOOD_BITS_PER_PIXEL = 0.05;
 const FEWEST_BITS_PER_SECOND = 40_000;
-/** Encoders miss their bitrate by a few hundredths. */
-const AIM = 0.93;
-/** An output that needed shrinking should use at least this much of its limit. */
-const LEAST_SHARE = 0.82;
-/** A picture can be too simple to use its bits, so being small is retried only this often. */
-const ATTEMPTS_TO_GROW = 3;
 
 /** The bytes that a container adds: a share of the streams, and some for each second and for the file. */
 export function withOverhead(streamBytes: number, durationUs: number, { muxer }: Container): number {
@@ -79,19 +61,4 @@ export function sizeBudget(maxBytes: number, content: Content, { scale, stepsDow
   const step = (suiting < 0 ? sides.length - 1 : suiting) + stepsDown;
   const shortSide = sides[Math.max(0, step)] ?? Math.min(...sides) / 2;
   return { shortSide, mostFps, pictureBitsPerSecond: Math.floor(pictureBits * scale), soundKbps };
-}
-
-/** How to try again after an attempt came to `sizeBytes`. Null when it will do. */
-export function nextFitting(fitting: Fitting, sizeBytes: number, soundBytes: number, maxBytes: number): Fitting | null {
-  const over = sizeBytes > maxBytes;
-  if (!over && (sizeBytes >= maxBytes * LEAST_SHARE || fitting.undershoots >= ATTEMPTS_TO_GROW)) return null;
-  const next = { ...fitting, undershoots: fitting.undershoots + (over ? 0 : 1), wasOver: fitting.wasOver || over };
-  const correction = Math.max(1, maxBytes * AIM - soundBytes) / Math.max(1, sizeBytes - soundBytes);
-  // Far from what it was asked for, an encoder is at the end of its range, and only another size helps.
-  const spent = 1 / correction / fitting.scale;
-  if (over && spent > 1.35)
-    return { ...next, scale: 1, stepsDown: fitting.stepsDown + Math.ceil(Math.log(spent) / Math.log(2.5)) };
-  if (!over && spent < 0.6 && !next.wasOver)
-    return { ...next, scale: fitting.scale * 1.5, stepsDown: fitting.stepsDown - 1 };
-  return { ...next, scale: fitting.scale * Math.min(2, correction) };
 }

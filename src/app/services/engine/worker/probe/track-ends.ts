@@ -12,8 +12,6 @@ const LONGEST_PACKET_US = 3600 * SECOND_US;
 
 async function scan(source: ByteSource, interval: string): Promise<TrackEnds> {
   const ends: TrackEnds = new Map();
-  /** For each stream that reorders frames, whether the latest one that is held back has no time of showing. */
-  const heldUnstamped = new Map<number, boolean>();
   for await (const packets of probePackets(source, interval)) {
     for (const packet of packets) {
       const discarded = packet.flags.includes('D');
@@ -24,12 +22,7 @@ async function scan(source: ByteSource, interval: string): Promise<TrackEnds> {
       if (startUs === undefined || discarded || startUs > (FAR_FUTURE_S / 2) * SECOND_US) continue;
       // The last packet of an Ogg file can come out with a length that has wrapped around.
       const durationUs = timeUs(packet.duration_time) ?? 0;
-      // An MPG stamps only some frames. One that is held back is shown after all that is decoded before the next.
-      const [ptsUs, dtsUs] = [timeUs(packet.pts_time), timeUs(packet.dts_time)];
-      if (dtsUs !== null && (ptsUs === null ? heldUnstamped.has(packet.stream_index) : ptsUs > dtsUs))
-        heldUnstamped.set(packet.stream_index, ptsUs === null);
-      const frames = heldUnstamped.get(packet.stream_index) ? 2 : 1;
-      const endUs = startUs + (durationUs < LONGEST_PACKET_US ? frames * durationUs : 0);
+      const endUs = startUs + (durationUs < LONGEST_PACKET_US ? durationUs : 0);
       ends.set(packet.stream_index, Math.max(before ?? -Infinity, endUs));
     }
   }
