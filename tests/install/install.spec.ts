@@ -17,8 +17,9 @@ const run = (cwd, command, ...args) => execFileSync(command, args, { cwd, env, e
 
 /** A new repository with the project's files as they are now. */
 function checkOut(folder) {
-  const files = run('.', 'git', 'ls-files', '--cached', '--others', '--exclude-standard', '-z').split('\0');
-  for (const file of files.filter(Boolean)) cpSync(file, join(folder, file));
+  const made = /^(\.git|\.angular|\.toolchain|node_modules|build|www|test-results|.*\.tgz)$/;
+  for (const name of readdirSync('.').filter((name) => !made.test(name)))
+    cpSync(name, join(folder, name), { recursive: true });
   run(folder, 'git', 'init', '--quiet');
   run(folder, 'git', 'add', '.');
   run(folder, 'git', '-c', 'user.name=Test', '-c', 'user.email=test@localhost', 'commit', '--quiet', '-m', 'Test');

@@ -6,6 +6,7 @@ import { FailureError } from '../model/failure';
 import { LIMITS } from '../model/limits';
 import { AudioTrack, MediaInfo, soundTrack } from '../model/media-info';
 import { intersect, lengthUs, TimeRange, toSamples, toSeconds } from '../time/time-range';
+import { hasFewPackets } from './packet-count';
 import { AudioFilePlan, Capabilities, SoundEncoding } from './plan';
 import { planLabels } from './plan-labels';
 import { encodedCodec, encodedSoundBytes, lossyPcm, pcmFormatFor, reachableKbps } from './plan-sound';
@@ -49,7 +50,8 @@ function copyRoute(
   const durationUs = lengthUs(range);
   // Only MP4 can say where a gap in the sound was; the other types close it up.
   const keepsGaps = fileType.muxer === 'mp4';
-  const byPackets = device.packetCopy && keepsGaps && track.packets !== null && !clip.edits.trim;
+  const byPackets =
+    device.packetCopy && keepsGaps && track.packets !== null && !clip.edits.trim && hasFewPackets(durationUs, 0, 1);
   return {
     fileType,
     sound: { action: 'copy', engine: byPackets ? 'packets' : 'ffmpeg', sourceId: clip.sourceId, track, range },

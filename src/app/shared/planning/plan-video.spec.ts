@@ -133,3 +133,12 @@ test('a limit that is too small is refused with one that is not', () => {
     );
   }
 });
+
+test('a copy with too many packets for Mediabunny to hold is left to ffmpeg', () => {
+  expect([3600, 7200].map((seconds) => request({ seconds })().muxer)).toEqual(['packets', 'ffmpeg']);
+});
+
+test('a reversal asks for the room that its frames take', () => {
+  const [forwards, backwards] = [{ flipH: true }, { reverse: true }].map((edits) => request({ edits })().peakBytes);
+  expect((backwards - forwards) / 1e6).toBeCloseTo(600, -1);
+});

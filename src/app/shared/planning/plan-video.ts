@@ -9,6 +9,7 @@ import { lengthUs, SECOND_US, toSeconds } from '../time/time-range';
 import { durationOf, Timeline } from '../time/timeline';
 import { pictureBitrate, QUALITIES } from './bitrate';
 import { isHdr } from './colour';
+import { hasFewPackets } from './packet-count';
 import { framingOf, shownFps, videoOf } from './picture-pieces';
 import { Capabilities, Expected } from './plan';
 import { planPictureCopy } from './plan-picture-copy';
@@ -100,6 +101,7 @@ function planWithin(
   const byPackets =
     device.packetCopy &&
     container.byPackets &&
+    hasFewPackets(durationOf(timeline), shownFps(first), sounds.length) &&
     subtitles.length === 0 &&
     copies.every((part) => part.track.packets !== null) &&
     (picture.action === 'copy' ? !videoOf(first).interlaced : picture.encoder === 'device');

@@ -5,7 +5,7 @@ import { Chunk } from '../../../files/worker/disk-file';
 type LendingWriter = (chunk: Chunk) => void | Promise<ArrayBuffer>;
 
 const BUFFER_BYTES = 2 ** 21;
-const MOST_LENT = 16;
+const MOST_LENT = 10;
 
 /**
  * Takes Mediabunny's output to a file through buffers that are used again. Its `StreamTarget` copies each byte three

@@ -3,7 +3,7 @@ import { freeBytes } from '../../../files/worker/free-bytes';
 
 const BLOCKS_AHEAD = 3;
 /** Enough for picture and sound to be read at two distant places. */
-const BLOCKS_KEPT = 2 * (BLOCKS_AHEAD + 2);
+const BLOCKS_KEPT = 2 * (BLOCKS_AHEAD + 1) + 1;
 
 interface Block {
   bytes: Uint8Array<ArrayBuffer> | null;

@@ -17,7 +17,7 @@ export interface StretchSizing {
 
 /** Each stretch costs an instance and an overlap, and each in flight costs memory. */
 const FEWEST_SAMPLES = 2 ** 18;
-const MOST_BYTES = 8 * 2 ** 20;
+const MOST_BYTES = 6 * 2 ** 20;
 
 /** Stretches start short, so that every core soon has work, and end short, so that all finish together. */
 function ownSamples(
