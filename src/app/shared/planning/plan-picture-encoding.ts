@@ -155,8 +155,8 @@ export const decodedSize = ({ decoder, geometry }: PicturePiece): Size =>
 
 /** The most disk that frames take while they wait to be reversed. */
 export function reversalBytes({ pieces, lanes }: PictureEncoding): number {
-  const [most = 0] = pieces
-    .map((piece) => (isReversed(piece.sampling) ? piece.sampling.count * planeBytes(decodedSize(piece)) : 0))
-    .sort((a, b) => b - a);
+  const bytesOf = (piece: PicturePiece) =>
+    isReversed(piece.sampling) ? piece.sampling.count * planeBytes(decodedSize(piece)) : 0;
+  const most = pieces.reduce((most, piece) => Math.max(most, bytesOf(piece)), 0);
   return Math.min(most, REVERSE_DISK_BYTES) * Math.min(lanes, pieces.length);
 }

@@ -32,7 +32,7 @@ export async function openDiskFile(path: string, { lasting }: DiskOptions = {}):
       // A full disk can show as a short write, with no error.
       if (access.write(data, { at: position }) !== data.length) throw new DOMException('', 'QuotaExceededError');
       unflushed += data.length;
-      if (lasting && unflushed > FLUSH_BYTES) access.flush();
+      if (lasting && unflushed >= FLUSH_BYTES) access.flush();
       unflushed %= FLUSH_BYTES;
     },
     read({ data, position }) {
